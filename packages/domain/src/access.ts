@@ -1,0 +1,3 @@
+export function isLessonOpen(lesson: { isIntro: boolean }, isPremium: boolean): boolean {
+  return lesson.isIntro || isPremium;
+}
