@@ -1,0 +1,6 @@
+export { bundledPassageRef, calendarDay, entryForDate, feastOffset, type Calendar } from './calendar';
+export { curlQuotes } from './curl-quotes';
+export { loadBookNotes, loadGlossary, loadTopics } from './notes';
+export * from './schemas/devotional';
+export * from './schemas/lesson';
+export * from './schemas/notes';
