@@ -1,0 +1,16 @@
+export * from './client';
+export * from './content/days';
+export * from './practice/activity';
+export * from './practice/profile';
+export { PROGRESS_KEY, readProgress } from './practice/progress';
+export * from './practice/readings';
+export * from './practice/streak-machine';
+export * from './prayer';
+export { ApiError } from './session/http';
+export * from './session/session';
+export type { Page, Reader, Selection } from './store/reader';
+export type { Sql, SqlValue } from './store/sql';
+export * from './store/store';
+export type { Edit, Transaction } from './store/transaction';
+export { LAST_SYNCED_KEY } from './sync/exchange';
+export { countWaiting, rejectedChanges, retryRejected, type RejectedChange } from './sync/outbox';
