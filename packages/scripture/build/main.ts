@@ -2,6 +2,7 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { bookNames, bookSlug, translations, type Translation } from '../src/canon';
 import type { StoredBook } from '../src/stored-verse';
 import { readKjv } from './kjv';
+import { buildSearchIndex } from './search-index';
 import { storeVerse, type SourceBook } from './source';
 import { readWeb } from './web';
 
@@ -48,5 +49,21 @@ write(
 import type { StoredBook } from '../src/stored-verse';
 export const verseCounts: Record<BookName, number[]>;
 export const bookLoaders: Record<Translation, Record<BookName, () => Promise<{ default: StoredBook }>>>;
+`,
+);
+
+const versesOf = (translation: Translation): string[] => bible.flatMap((book) => book[translation].flat());
+const searchParts = Object.entries(buildSearchIndex({ kjv: versesOf('kjv'), web: versesOf('web') }));
+for (const [name, part] of searchParts) write(`search/${name}-index.json`, JSON.stringify(part));
+write(
+  'search.js',
+  `export const searchLoaders = {
+${searchParts.map(([name]) => `  ${name}: () => import('./search/${name}-index.json'),\n`).join('')}};
+`,
+);
+write(
+  'search.d.ts',
+  `import type { StoredIndex } from '../src/search/packed';
+export const searchLoaders: { [Part in keyof StoredIndex]: () => Promise<{ default: StoredIndex[Part] }> };
 `,
 );

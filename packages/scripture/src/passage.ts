@@ -20,8 +20,11 @@ export interface Passage {
   verses: Verse[];
 }
 
-export async function loadStoredBook(book: BookName, translation: Translation): Promise<StoredBook> {
-  return (await bookLoaders[translation][book]()).default;
+// Repeating an import() costs far more than a look-up, and a search makes dozens.
+const loaded: Record<Translation, Partial<Record<BookName, StoredBook>>> = { kjv: {}, web: {} };
+
+async function loadStoredBook(book: BookName, translation: Translation): Promise<StoredBook> {
+  return (loaded[translation][book] ??= (await bookLoaders[translation][book]()).default);
 }
 
 export async function loadPassage(wanted: Reference | string, translation: Translation): Promise<Passage> {
@@ -48,4 +51,12 @@ export function passageText(passage: Passage): string {
     .map((verse) => verse.text)
     .filter((text) => text !== '')
     .join(' ');
+}
+
+/** The words of a reference's first verse. */
+export async function loadVerseText(
+  { book, chapter, verse }: Reference,
+  translation: Translation,
+): Promise<string> {
+  return readText((await loadStoredBook(book, translation))[chapter - 1]?.[verse - 1] ?? '');
 }
