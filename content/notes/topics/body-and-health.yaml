@@ -56,7 +56,7 @@
 
 - id: dementia
   title: Dementia
-  aliases: [alzheimer's, memory loss, losing my memory, forgetting God, cognitive decline]
+  aliases: [alzheimer's, memory loss, losing my memory, senility, forgetting God, cognitive decline]
   text: >-
     Dementia is not named in the Bible, which does promise that God never forgets his own. Our safety rests on his hold on us, and that remains when memory fails. He carries his people into old age. Familiar hymns, psalms and the Lord's Prayer may still reach someone, and those who care for them need support too.
   references: [Isaiah 46:4, Isaiah 49:15-16, Romans 8:38-39, Psalm 71:9, 2 Timothy 2:19]
