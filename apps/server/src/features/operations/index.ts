@@ -1,0 +1,4 @@
+import type { Feature } from '../../context';
+import { probeRoutes } from './probes';
+
+export const operations: Feature = { routes: probeRoutes };

@@ -1,0 +1,35 @@
+import { DAY_MS, localDateSchema } from '@devotional/domain';
+import type { Cli, Context } from '../../context';
+import { requireUserId } from '../../db/accounts';
+import { OperatorError } from '../../operator-error';
+
+export async function hasGrant({ db, now }: Context, userId: string): Promise<boolean> {
+  const grant = await db
+    .selectFrom('premium_grant')
+    .select('expires_at')
+    .where('user_id', '=', userId)
+    .executeTakeFirst();
+  return grant !== undefined && grant.expires_at > now();
+}
+
+async function grantPremium({ db }: Context, email: string, until: string): Promise<void> {
+  if (!localDateSchema.safeParse(until).success)
+    throw new OperatorError('--until: Use a real date, as YYYY-MM-DD.');
+  const expiry = { expires_at: Date.parse(until) + DAY_MS };
+  await db
+    .insertInto('premium_grant')
+    .values({ user_id: await requireUserId(db, email), ...expiry })
+    .onConflict((conflict) => conflict.column('user_id').doUpdateSet(expiry))
+    .execute();
+  console.log(`${email} has premium until the end of ${until}, UTC.`);
+}
+
+export function grantCommand({ group, withContext }: Cli): void {
+  group('premium', 'give premium without a purchase')
+    .command('grant <email>')
+    .description('give a member premium, in place of any earlier grant')
+    .requiredOption('--until <date>', 'its last day, as YYYY-MM-DD')
+    .action((email: string, { until }: { until: string }) =>
+      withContext((context) => grantPremium(context, email, until)),
+    );
+}
