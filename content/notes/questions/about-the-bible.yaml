@@ -56,7 +56,7 @@
 
 - id: why-do-catholic-bibles-have-more-books
   title: "Why do Catholic Bibles have more books?"
-  aliases: [what is the Apocrypha, deuterocanonical books, Catholic vs Protestant Bible, did Protestants remove books, what are Tobit and Maccabees]
+  aliases: [what is the Apocrypha, why 73 books, Catholic vs Protestant Bible, did Protestants remove books, what are Tobit and Maccabees]
   text: >-
     Catholic Bibles include seven Jewish books that circulated with the Greek Old Testament but are not in the Hebrew Bible. They are Tobit, Judith, Wisdom, Sirach, Baruch and 1 and 2 Maccabees, along with additions to Esther and Daniel. Early Christians read them widely while differing about their rank. The Reformers followed the Hebrew list, calling the others Apocrypha, useful but no basis for doctrine; the Council of Trent affirmed them as Scripture. Orthodox Bibles include a few more, and the 1611 KJV printed them separately.
   references: [Luke 24:44, Romans 3:1-2, 2 Timothy 3:16]
@@ -203,7 +203,7 @@
 
 - id: who-was-the-oldest-person-in-the-bible
   title: "Who was the oldest person in the Bible?"
-  aliases: [who lived the longest, oldest man in the Bible, why did people live so long in Genesis, did people really live 900 years]
+  aliases: [long lifespans in Genesis, ages before the flood, why did people live so long in Genesis, did people really live 900 years]
   text: >-
     Methuselah is the oldest, at 969 years, according to Genesis 5. Several others before the flood pass nine hundred, and the ages then fall steadily, until Psalm 90 speaks of seventy or eighty as normal. Some Christians take the figures as literal years in a world unlike ours. Others think that they are symbolic or honorary, noting that ancient Mesopotamian lists give early kings far longer reigns. The chapter's own refrain is that each of them died, except Enoch, who walked with God.
   references: [Genesis 5:27, Genesis 5:21-24, Psalm 90:10]

@@ -119,7 +119,7 @@
 
 - id: why-is-lord-in-capital-letters
   title: "Why is LORD in capital letters?"
-  aliases: [LORD in capitals, difference between LORD and Lord, why is Lord capitalised in the Old Testament]
+  aliases: [why is LORD written in capitals, difference between LORD and Lord, why is Lord capitalised in the Old Testament]
   text: >-
     LORD in capitals stands for God's personal name in Hebrew, written with the four consonants YHWH. Out of reverence, Jewish readers came to say their word for Lord in its place, and most English Bibles follow that custom. Lord in ordinary letters translates the title meaning master. The name is linked with God's words to Moses at the burning bush, "I AM THAT I AM". In a few places the KJV gives it as Jehovah. Psalm 110 has both forms in its first line.
   references: [Exodus 3:14-15, Exodus 6:3, Psalm 110:1]

@@ -42,7 +42,7 @@
 
 - id: is-communion-really-the-body-and-blood-of-christ
   title: "Is communion really the body and blood of Christ?"
-  aliases: [transubstantiation, real presence, is communion symbolic, views of the eucharist]
+  aliases: [does the bread become his body, real presence, is communion symbolic, views of the eucharist]
   text: >-
     Christians understand Jesus' words over the bread and cup in several ways. Catholics believe that the elements truly become his body and blood while appearing unchanged, and the Orthodox affirm a real change without defining how. Lutherans say that he is bodily present with the bread and wine. Reformed Christians and many Anglicans and Methodists believe that they truly feed on him by the Spirit, through faith. Baptists and many others keep the meal as a remembrance. All do it in obedience to him and with thanksgiving.
   references: [Matthew 26:26-28, 1 Corinthians 10:16, John 6:53-56, 1 Corinthians 11:23-26]
@@ -56,7 +56,7 @@
 
 - id: why-do-some-christians-pray-to-mary-and-the-saints
   title: "Why do some Christians pray to Mary and the saints?"
-  aliases: [do Catholics worship Mary, praying to saints, what is the rosary, is the Hail Mary in the Bible, immaculate conception]
+  aliases: [do Catholics worship Mary, praying to saints, what is the rosary, is the Hail Mary in the Bible, should I pray to Mary]
   text: >-
     Catholic and Orthodox Christians ask Mary and the saints to pray for them, as one might ask a friend, believing that they are alive in Christ. They distinguish this honour from worship, which is for God alone. The Hail Mary, repeated in the rosary, begins with words from Luke 1. Catholics also teach that she was preserved from original sin. Most Protestants honour her example but do not address her, finding no such practice in Scripture and stressing that Christ is the one mediator.
   references: [Luke 1:28, Luke 1:42-48, 1 Timothy 2:5, Revelation 5:8]
@@ -98,7 +98,7 @@
 
 - id: what-do-christians-believe-about-the-thousand-years
   title: "What do Christians believe about the thousand years?"
-  aliases: [premillennialism, amillennialism, postmillennialism, views of the millennium, dispensationalism]
+  aliases: [premillennial or amillennial, is the thousand years literal, will Jesus reign on earth, views of the millennium, dispensationalism]
   text: >-
     Revelation 20 describes Christ reigning for a thousand years, and there are three main readings. Premillennialists expect him to return first and then reign on earth; dispensationalists among them give Israel a distinct role. Amillennialists, including most Catholic, Orthodox and Reformation churches, take it as a symbol of his present reign, between his two comings. Postmillennialists expect a long era of gospel flourishing before he returns. All await the same ending, with the dead raised, evil judged and creation renewed.
   references: [Revelation 20:1-6, 1 Corinthians 15:23-26, Acts 1:7]

@@ -42,7 +42,7 @@
 
 - id: heaven
   title: Heaven
-  aliases: [paradise, going to heaven, eternal home, the Father's house, heavenly home, treasure in heaven]
+  aliases: [hope of heaven, going to heaven, eternal home, the Father's house, heavenly home, treasure in heaven]
   text: >-
     Heaven is where God is fully present, and where those who die in Christ are with him. Jesus called it his Father's house and promised a place there. The Bible's last picture is of heaven coming down to a renewed earth. God lives among his people, and death, mourning and pain are gone.
   references: [John 14:2-3, Revelation 21:3-4, Philippians 3:20-21, Luke 23:43, 2 Corinthians 5:1]
@@ -56,28 +56,28 @@
 
 - id: judgement-day
   title: Judgement day
-  aliases: [judgment day, final judgement, last judgment, day of judgment, judgement, judgment, judgment seat]
+  aliases: [judgment day, final judgement, last judgment, giving account to God, judgement, judgment, judgment seat]
   text: >-
     The Bible says that everyone will give account to God, who will judge the world justly through Jesus. Hidden things will come to light, and wrongs that escaped every court will be answered. The psalms treat this as a reason to sing. Those who trust Christ will meet as judge the one who died for them.
   references: [2 Corinthians 5:10, Hebrews 9:27-28, Revelation 20:12, Acts 17:31, John 5:24]
 
 - id: the-return-of-jesus
   title: The return of Jesus
-  aliases: [second coming, Jesus coming back, Christ's return, Jesus will return, coming again, being ready for Jesus]
+  aliases: [hope of his return, Jesus coming back, Christ's return, Jesus will return, coming again, being ready for Jesus]
   text: >-
     Jesus will come again, visibly and in glory, to raise the dead and put the world right. All the main Christian traditions confess this, while differing over the sequence of events. He said that nobody knows the day. Being ready means getting on faithfully with the work he has given, and Paul offers the hope as comfort.
   references: [Acts 1:11, 1 Thessalonians 4:16-18, Matthew 24:36, John 14:3, Revelation 22:20]
 
 - id: the-end-times
   title: The end times
-  aliases: [last days, end of the world, apocalypse, signs of the times, eschatology, end of days]
+  aliases: [last days, end of the world, end of the age, signs of the times, the end of history, end of days]
   text: >-
     The Bible says history is heading towards Christ's return, judgement and a new creation. In the New Testament the last days began with his first coming. Jesus warned of wars, deceivers and persecution, and told his followers not to be alarmed. Christians read the details differently, and all are called to stay awake, hopeful and busy doing good.
   references: [Matthew 24:6-8, Matthew 24:36, 2 Timothy 3:1-2, 2 Peter 3:10, Matthew 24:14]
 
 - id: resurrection-of-the-body
   title: Resurrection of the body
-  aliases: [resurrection of the dead, new bodies, glorified body, raised from the dead, rising again, resurrection body]
+  aliases: [will we be raised, new bodies, glorified body, raised from the dead, rising again, resurrection body]
   text: >-
     Christians believe that God will raise the dead bodily, as he raised Jesus. Paul compares the present body to a seed and the risen one to the plant: the same life, wonderfully changed. It will be free from decay and weakness. The final hope is therefore a whole human life in God's renewed creation.
   references: [1 Corinthians 15:42-44, John 11:25-26, Philippians 3:20-21, 1 Corinthians 15:20-22, Romans 8:11]
@@ -105,7 +105,7 @@
 
 - id: speaking-in-tongues
   title: Speaking in tongues
-  aliases: [tongues, gift of tongues, praying in tongues, prayer language, glossolalia, unknown tongue]
+  aliases: [should I speak in tongues, interpreting tongues, praying in tongues, prayer language, speak in tongues, unknown tongue]
   text: >-
     Speaking in tongues is speech given by the Spirit in a language the speaker has not learned. At Pentecost foreigners understood it; at Corinth it needed interpreting. Paul valued it, regulated it and indicated that not everyone has it. Pentecostal and charismatic Christians practise it today, while some others believe it ended with the apostles.
   references: [Acts 2:4, 1 Corinthians 14:2-4, 1 Corinthians 14:27-28, 1 Corinthians 12:30, 1 Corinthians 13:1]
@@ -168,7 +168,7 @@
 
 - id: predestination
   title: Predestination
-  aliases: [election, predestined, the elect, chosen by God, chosen, does God choose who is saved]
+  aliases: [am I chosen, chosen before the world began, foreordained, chosen by God, chosen, does God choose who is saved]
   text: >-
     Predestination is the teaching that God chose his people in Christ before the world began. Calvinists understand the choice as unconditional. Arminians and the Orthodox relate it to his foreknowledge of our response, and Catholics and Lutherans affirm it while denying that anyone is destined for evil. Paul raises it as a reason for praise, and Jesus turns away nobody who comes.
   references: [Ephesians 1:4-5, Romans 8:29-30, John 6:37, 1 Timothy 2:3-4, 1 Peter 1:2]
@@ -189,7 +189,7 @@
 
 - id: the-soul
   title: The soul
-  aliases: [soul, my soul, spirit and soul, human spirit, body and soul, do we have a soul]
+  aliases: [is the soul immortal, my soul, spirit and soul, human spirit, body and soul, do we have a soul]
   text: >-
     The soul in Scripture is the living self, especially as it thirsts for God. Genesis says that the first man became a living soul when God breathed into him. Jesus valued it above the whole world and said that those who kill the body cannot kill it. God's purpose is to save the entire person, body included.
   references: [Matthew 16:26, Genesis 2:7, Matthew 10:28, Psalm 42:1-2, 1 Thessalonians 5:23]
@@ -203,7 +203,7 @@
 
 - id: faith-and-works
   title: Faith and works
-  aliases: [faith without works, works, faith alone, saved by works, James and Paul, faith versus works]
+  aliases: [faith without works, works, dead faith, saved by works, James and Paul, faith versus works]
   text: >-
     We are saved by God's grace through faith, and living faith produces good works. Paul denies that works can earn acceptance; James denies that a faith which does nothing is real. Protestants say we are justified by faith alone, with works as its fruit. Catholics and Orthodox speak of faith working through love, itself wholly dependent on grace.
   references: [Ephesians 2:8-10, James 2:17-18, Galatians 5:6, Romans 3:28, James 2:26]

@@ -280,7 +280,7 @@
 
 - id: anointing-and-laying-on-of-hands
   title: Anointing and laying on of hands
-  aliases: [anointing oil, anointing the sick, laying on of hands, praying over someone, holy oil, last rites]
+  aliases: [praying with oil, anointing the sick, laying on of hands, praying over someone, holy oil, last rites]
   text: >-
     James tells sick believers to call the elders, who will pray and anoint them with oil. Hands are laid on people in the New Testament for blessing, healing and commissioning. Catholic and Orthodox Christians count anointing as a sacrament, and many Protestants practise it too. The power is the Lord's, and medical care goes on alongside.
   references: [James 5:14-15, Mark 6:13, Acts 13:3, Mark 10:16, 2 Timothy 1:6]

@@ -283,7 +283,7 @@
   aliases: [suicide, suicidal, I want to die, kill myself, end my life, don't want to live, no reason to live, better off dead]
   text: >-
     Your life matters to God, and you deserve help right now. If you might act on these thoughts, call your local emergency number or a crisis line, and ask someone to stay with you. Elijah also wanted to die, and God answered with care and company. Pain this heavy can ease with support. Please tell one person today.
-  references: [Psalm 34:18, Romans 8:38-39, Psalm 40:1-2, 1 Kings 19:4-6, Psalm 139:11-12]
+  references: [Psalm 34:18, Isaiah 41:10, Psalm 40:1-2, 1 Kings 19:5-7, Psalm 139:11-12]
 
 - id: self-harm
   title: Self-harm

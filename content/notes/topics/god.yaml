@@ -1,6 +1,6 @@
 - id: gods-love
   title: God's love
-  aliases: [love of God, God loves me, does God love me, unconditional love, God is love, Jesus loves me, steadfast love, how much God loves us]
+  aliases: [love of God, God loves me, does God love me, unconditional love, God is love, Jesus loves me, unfailing love, how much God loves us]
   text: >-
     God loves you, and the proof is that Christ died for us while we were still sinners. His love begins with him and is never earned. The Old Testament celebrates it as loyal kindness that lasts for ever. Paul searches through life, death and all creation and finds nothing able to separate us from it.
   references: [John 3:16, Romans 5:8, Romans 8:38-39, 1 John 4:9-10, Jeremiah 31:3, Zephaniah 3:17]
@@ -56,7 +56,7 @@
 
 - id: gods-wrath
   title: God's wrath
-  aliases: [wrath, wrath of God, God's anger, is God angry with me, angry God, is God mad at me]
+  aliases: [wrath, does God get angry, divine anger, is God angry with me, angry God, is God mad at me]
   text: >-
     God's wrath is his settled opposition to evil, which harms what he loves. It is never a loss of temper. Scripture says repeatedly that he is slow to anger and takes no pleasure in anyone's death. He has himself provided rescue in Christ, so those who come to Jesus need not live in dread of it.
   references: [Romans 1:18, Psalm 103:8-9, Romans 5:8-9, John 3:36, Ezekiel 33:11]
@@ -70,14 +70,14 @@
 
 - id: gods-sovereignty
   title: God's sovereignty
-  aliases: [sovereignty, God is in control, providence, sovereign, God reigns, is God in control]
+  aliases: [sovereignty, God is in control, God is on the throne, sovereign, God reigns, is God in control]
   text: >-
     God rules over everything, and nothing can finally defeat his purpose. People still make real choices and answer for them. Joseph told his brothers that they had meant evil while God had meant good. Christians explain the relation between the two in different ways, and agree that God is never the author of sin.
   references: [Romans 8:28, Isaiah 46:9-10, Psalm 103:19, Proverbs 19:21, Genesis 50:20]
 
 - id: gods-power
   title: God's power
-  aliases: [omnipotence, almighty, all-powerful, nothing is impossible, power of God, God is able, the impossible]
+  aliases: [omnipotence, mighty God, all-powerful, nothing is impossible, power of God, God is able, the impossible]
   text: >-
     Nothing is too hard for God, who made the heavens and raised Jesus from the dead. Gabriel said as much to Mary, and Jesus said it about saving the rich. His power always acts in keeping with his character, so he cannot lie. Paul says that it is at work in us beyond what we ask or imagine.
   references: [Jeremiah 32:17, Ephesians 3:20, Luke 1:37, Matthew 19:26, Isaiah 40:28]
@@ -91,7 +91,7 @@
 
 - id: gods-presence
   title: God's presence
-  aliases: [God is with me, God with us, omnipresence, presence of God, never alone, God will never leave, God is near]
+  aliases: [God is with me, God is always there, omnipresence, presence of God, never alone, God will never leave, God is near]
   text: >-
     God is present everywhere, and he promises to be with his people in a personal way. Jacob discovered it in the open country with a stone for a pillow. Jesus is called Emmanuel, God with us, and Matthew's Gospel ends with his promise to stay. That holds on days when you feel nothing.
   references: [Psalm 139:7-9, Matthew 28:20, Deuteronomy 31:6, Isaiah 41:10, Psalm 16:11]
@@ -105,7 +105,7 @@
 
 - id: god-as-father
   title: God as Father
-  aliases: [heavenly Father, Abba, Father God, God the Father, fatherhood of God, Abba Father]
+  aliases: [heavenly Father, God is my Father, Father God, God the Father, fatherhood of God, the Father's love]
   text: >-
     Jesus teaches us to call God our Father, and the Spirit enables us to mean it. This Father knows our needs, gives good gifts and runs to meet a returning child. He is the standard by which human fathers are measured. If yours makes the word painful, begin with Jesus, who shows what the Father is like.
   references: [1 John 3:1, Romans 8:15-16, Matthew 6:9, Psalm 103:13, Matthew 7:11]
@@ -119,7 +119,7 @@
 
 - id: gods-glory
   title: God's glory
-  aliases: [glory, glory of God, glorifying God, majesty, God's greatness, glorify]
+  aliases: [giving God glory, living for God's glory, glorifying God, majesty, God's greatness, God's splendour]
   text: >-
     God's glory is the splendour of who he is, made visible. The skies declare it, it filled the temple, and John says that it was seen in Jesus. To glorify God is to recognise his worth and let it show in how we live. Paul includes even eating and drinking in that.
   references: [Psalm 19:1, 1 Corinthians 10:31, John 1:14, Romans 11:36, Isaiah 6:3]

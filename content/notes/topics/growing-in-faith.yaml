@@ -7,7 +7,7 @@
 
 - id: friendship-with-god
   title: Friendship with God
-  aliases: [friend of God, Jesus is my friend, God as a friend, what a friend we have in Jesus, friend of sinners, friendship with Jesus]
+  aliases: [being friends with God, Jesus is my friend, God as a friend, what a friend we have in Jesus, friend of sinners, friendship with Jesus]
   text: >-
     The Bible dares to speak of friendship with God. Abraham is called his friend, and he talked with Moses as one friend does with another. Jesus gave the name to his disciples because he had shared his Father's mind with them. Critics called him a friend of sinners, and he never denied it.
   references: [John 15:13-15, James 2:23, Exodus 33:11, Psalm 25:14, Luke 7:34]

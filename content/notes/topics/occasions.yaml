@@ -21,7 +21,7 @@
 
 - id: a-new-baby
   title: A new baby
-  aliases: [newborn, birth of a child, baby, baby shower, baby dedication, christening, new parents]
+  aliases: [newborn, birth of a child, baby, baby shower, baby dedication, new arrival, new parents]
   text: >-
     Scripture greets a baby as a gift from God. Hannah brought the son she had prayed for to the Lord, and Mary and Joseph presented Jesus in the temple. Churches welcome children by baptism or by dedication. For tired parents there is Isaiah's picture of a shepherd who carries the lambs and leads their mothers at an easy pace.
   references: [Psalm 127:3, 1 Samuel 1:27-28, Psalm 139:13-14, James 1:17, Isaiah 40:11]
@@ -91,14 +91,14 @@
 
 - id: easter
   title: Easter
-  aliases: [Easter Sunday, he is risen, meaning of Easter, Easter verses, resurrection Sunday, celebrating Easter]
+  aliases: [Easter card, he is risen, meaning of Easter, Easter verses, Easter readings, celebrating Easter]
   text: >-
     Easter celebrates the resurrection of Jesus on the third day after his crucifixion. Women who came to anoint his body found the tomb empty, and he then appeared to many. It is the chief Christian festival, since the whole faith depends on it. Western and Orthodox churches calculate the date differently, so it often falls on different Sundays.
   references: [Matthew 28:5-6, 1 Peter 1:3, John 11:25-26, 1 Corinthians 15:3-4, Luke 24:5-7]
 
 - id: keeping-lent
   title: Keeping Lent
-  aliases: [giving something up for Lent, verses for Lent, Lenten, forty days before Easter, Lenten fast, observing Lent]
+  aliases: [giving something up for Lent, verses for Lent, Lenten, Lent readings, Lenten fast, observing Lent]
   text: >-
     Lent is a season of about forty days in which many Christians prepare for Easter by prayer, fasting and giving. The Bible does not command it; it echoes Jesus' forty days in the wilderness. Joel's call to return with all your heart sets the tone. Giving something up is meant to make room for God, and earns nothing.
   references: [Joel 2:12-13, Matthew 4:1-2, Matthew 6:16-18, Psalm 51:10, Isaiah 58:6-7]

@@ -7,7 +7,7 @@
 
 - id: praying-for-others
   title: Praying for others
-  aliases: [intercession, intercessory prayer, pray for someone, praying for a friend, praying for my family, praying together]
+  aliases: [interceding, intercessory prayer, pray for someone, praying for a friend, praying for my family, praying together]
   text: >-
     Scripture urges us to pray for everyone, from friends to rulers and enemies. Abraham pleaded for a city and Moses for a nation. Paul's prayers ask that people may know God's love and grow in wisdom, and they make good models. When you bring someone to God you join Jesus, who always intercedes for us.
   references: [1 Timothy 2:1-2, James 5:16, Ephesians 6:18, Colossians 1:9-10, Matthew 18:19-20]
@@ -98,7 +98,7 @@
 
 - id: mission
   title: Mission
-  aliases: [missions, missionary, missionaries, mission trip, the nations, unreached peoples]
+  aliases: [missions, missionary, missionaries, mission trip, world mission, unreached peoples]
   text: >-
     God's purpose has always included every people, and he sends the church to them with good news. He promised Abraham blessing for all the families of the earth. The church at Antioch sent Paul and Barnabas, while others gave and prayed. Revelation shows the result, a crowd from every nation, still speaking its many languages.
   references: [Matthew 28:19-20, Romans 10:14-15, Acts 1:8, Isaiah 6:8, Revelation 7:9]
@@ -112,7 +112,7 @@
 
 - id: church
   title: Church
-  aliases: [going to church, the church, church attendance, body of Christ, congregation, church membership]
+  aliases: [going to church, church family, church attendance, meeting together, congregation, church membership]
   text: >-
     The church is the people who belong to Jesus, gathered locally and spread across the world. Paul calls it Christ's body, in which every part is needed. The first believers devoted themselves to teaching, shared life, breaking bread and prayer. The New Testament's churches had plenty of faults, and it still urges us to keep meeting.
   references: [Hebrews 10:24-25, Acts 2:42, Matthew 16:18, 1 Corinthians 12:27, Ephesians 2:19-21]
@@ -140,7 +140,7 @@
 
 - id: pastors-and-church-leaders
   title: Pastors and church leaders
-  aliases: [pastors, pastor, ministers, church leadership, clergy, ministry, call to ministry, ordination]
+  aliases: [pastors, qualifications for leaders, ministers, church leadership, clergy, ministry, call to ministry, ordination]
   text: >-
     Church leaders are to be shepherds who teach, protect and set an example. The qualifications that Paul lists are nearly all about character, such as being gentle, hospitable and free from greed. Churches organise these offices differently. Members are asked to respect, support and pray for their leaders, who remain accountable when they do wrong.
   references: [1 Timothy 3:1-3, 1 Peter 5:2-4, Hebrews 13:17, Ephesians 4:11-12, Acts 20:28]
@@ -175,28 +175,28 @@
 
 - id: baptism
   title: Baptism
-  aliases: [baptised, baptized, getting baptised, water baptism, baptize, why be baptised]
+  aliases: [baptised, baptized, getting baptised, water baptism, preparing for baptism, why be baptised]
   text: >-
     Baptism is washing with water in the name of the Father, Son and Holy Spirit, as Jesus commanded. It marks entry into his people and union with his death and resurrection. Many churches teach that God gives new birth through it and include infants; others see it as a believer's public confession. A local church will gladly prepare you.
   references: [Matthew 28:19-20, Acts 2:38, Romans 6:3-4, Galatians 3:27, 1 Peter 3:21]
 
 - id: communion
   title: Communion
-  aliases: [the Lord's Supper, eucharist, holy communion, breaking bread, bread and wine, the Mass, taking communion]
+  aliases: [communion verses, communion readings, the Lord's table, breaking bread, bread and wine, preparing for communion, taking communion]
   text: >-
     Communion is the meal of bread and wine that Jesus gave his followers on the night before he died. In it they remember his death, share in him and look for his return. Churches differ over how he is present. Paul's call to examine ourselves was prompted by rich members humiliating the poor; the table is for repentant sinners.
   references: [1 Corinthians 11:24-26, Luke 22:19-20, 1 Corinthians 10:16-17, Matthew 26:26-28, John 6:35]
 
 - id: keeping-the-sabbath
   title: Keeping the Sabbath
-  aliases: [day of rest, sabbath rest, working on Sunday, Sunday, the Lord's day, a day off]
+  aliases: [day of rest, sabbath rest, working on Sunday, Sunday, keeping Sunday special, a day off]
   text: >-
     God gave Israel one day in seven for rest and worship, and Jesus said that it was made for our good. Most Christians gather on Sunday, the day of his resurrection. Some keep it as a Sabbath, some keep Saturday, and others regard all days alike. A regular day for stopping remains a gift worth receiving.
   references: [Exodus 20:8-10, Mark 2:27-28, Genesis 2:2-3, Romans 14:5-6, Hebrews 4:9-10]
 
 - id: persecution
   title: Persecution
-  aliases: [persecuted, martyrs, suffering for Christ, persecuted church, mocked for my faith, martyrdom, opposition]
+  aliases: [persecuted, dying for the faith, suffering for Christ, persecuted church, mocked for my faith, hated for my faith, opposition]
   text: >-
     Jesus told his followers to expect hostility, and called them blessed when it comes for his sake. They are to answer with prayer and love, and they may flee or use their legal rights. Peter distinguishes it from suffering for our own bad behaviour. Those who live in safety are asked to remember believers in prison.
   references: [Matthew 5:10-12, 2 Timothy 3:12, John 15:18-20, 1 Peter 4:14-16, Hebrews 13:3]

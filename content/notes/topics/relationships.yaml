@@ -98,7 +98,7 @@
 
 - id: romance
   title: Romance
-  aliases: [romantic love, falling in love, being in love, valentine's day, passion, love poems]
+  aliases: [romantic love, falling in love, being in love, valentine's day, love letter, love poems]
   text: >-
     The Bible delights in romantic love and gives a whole book of poetry to it. In the Song of Solomon two lovers praise each other and declare love as strong as death. Jacob's seven years of work for Rachel seemed like a few days. Such love is powerful enough to need patience and promises around it.
   references: [Song of Solomon 8:6-7, Song of Solomon 2:16, Song of Solomon 4:7, Genesis 29:20, 1 Corinthians 13:4-6]

@@ -56,7 +56,7 @@
 
 - id: misusing-gods-name
   title: Misusing God's name
-  aliases: [blasphemy, taking the Lord's name in vain, God's name in vain, saying oh my God, blaspheme, irreverence]
+  aliases: [using God's name as a swear word, taking the Lord's name in vain, God's name in vain, saying oh my God, saying OMG, irreverence]
   text: >-
     The commandment against taking God's name in vain forbids using it emptily or falsely. That covers careless exclamations, and more seriously false oaths and claims of his backing for our own schemes. Jesus teaches us to pray that the name be honoured. Paul had been a blasphemer and received mercy, so this too can be forgiven.
   references: [Exodus 20:7, Leviticus 19:12, Matthew 6:9, Psalm 29:2, 1 Timothy 1:13]
@@ -210,7 +210,7 @@
 
 - id: habitual-sin
   title: Habitual sin
-  aliases: [I keep sinning, bad habits, habits, same sin, struggling with sin, overcoming sin, besetting sin, the flesh]
+  aliases: [I keep sinning, bad habits, habits, same sin, struggling with sin, overcoming sin, besetting sin, repeated sin]
   text: >-
     Christians do go on struggling with sin, and God goes on forgiving those who come to him. Paul describes the conflict between what he wants and what he does, then announces that there is no condemnation in Christ. Change is usually gradual. Confess quickly, learn what sets the habit off and let someone else know.
   references: [Romans 7:18-20, 1 John 1:9, Galatians 5:16-17, Romans 6:12-14, 1 John 2:1-2]

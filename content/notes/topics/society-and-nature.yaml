@@ -91,7 +91,7 @@
 
 - id: antisemitism
   title: Antisemitism
-  aliases: [Jewish people, hatred of Jews, Judaism, did the Jews kill Jesus, God's chosen people, prejudice against Jews]
+  aliases: [anti-Jewish hatred, hatred of Jews, the Holocaust, did the Jews kill Jesus, God's chosen people, prejudice against Jews]
   text: >-
     Hatred of Jewish people is a sin, and Christians have much of it to repent of. Jesus, Mary and the apostles were Jews. Paul says that God has not rejected his people and warns Gentiles against arrogance. Jesus was executed by a Roman governor at the urging of certain leaders, and he gave his life willingly for the sins of all.
   references: [Romans 11:1-2, Romans 11:17-18, Romans 11:28-29, Genesis 12:3, John 10:18]

@@ -1,6 +1,6 @@
 - id: love
   title: Love
-  aliases: [loving, loving others, love one another, true love, what love is, agape, loving people]
+  aliases: [loving, loving others, love one another, true love, what love is, showing love, loving people]
   text: >-
     Love is seeking another's good at cost to yourself, as God has done for us in Jesus. Paul describes it by what it does: it waits, acts kindly and keeps going. He wrote those words to a quarrelling church. Jesus made love the mark of his disciples, and John says ours is always a response to being loved first.
   references: [1 Corinthians 13:4-6, John 13:34-35, 1 John 4:7-8, John 15:13, 1 Corinthians 13:13, Colossians 3:14]

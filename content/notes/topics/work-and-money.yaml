@@ -1,6 +1,6 @@
 - id: work
   title: Work
-  aliases: [job, career, my job, employment, working, workplace, labour, going to work]
+  aliases: [jobs, career, my job, employment, working, workplace, labour, going to work]
   text: >-
     Work is part of God's good design, given to people before anything went wrong. It is now mixed with frustration, but any honest task can be done for the Lord. Jesus spent years at a trade, and Paul made tents. Unpaid work counts equally. Through it we provide for others and have something to share.
   references: [Colossians 3:23-24, Genesis 2:15, Proverbs 16:3, Psalm 90:17, Ecclesiastes 3:13]
@@ -154,7 +154,7 @@
 
 - id: tithing
   title: Tithing
-  aliases: [tithe, tithes, ten percent, giving to church, offerings, tithes and offerings, do I have to tithe]
+  aliases: [should I tithe, giving a tenth, ten percent, giving to church, offerings, tithes and offerings, do I have to tithe]
   text: >-
     A tithe is a tenth, which Israel gave to support the Levites, worship and the poor. The New Testament sets no percentage for the church and asks for willing, regular giving in proportion to income. Some Christians regard a tenth as binding, others as a helpful guide. Giving is never a way of buying God's favour.
   references: [Malachi 3:10, 2 Corinthians 9:7, Proverbs 3:9, Matthew 23:23, 1 Corinthians 16:2]
@@ -189,7 +189,7 @@
 
 - id: gods-provision
   title: God's provision
-  aliases: [provision, God will provide, provider, daily bread, my needs, God provides, Jehovah Jireh]
+  aliases: [provision, God will provide, provider, daily bread, my needs, God provides, the Lord provides]
   text: >-
     God knows what his children need and invites them to ask him for it. He fed Israel with manna a day at a time, and Jesus points to the birds. Paul promised God's supply to a church that had given sacrificially. It concerns needs, and it commonly arrives through work, neighbours and the generosity of others.
   references: [Philippians 4:19, Matthew 6:31-33, Psalm 23:1, Matthew 7:11, Genesis 22:14]
