@@ -21,3 +21,7 @@ export * from './tables/plans';
 export * from './tables/practice';
 export * from './tables/prayer';
 export * from './tables/tables';
+export * from './companion';
+export * from './subscription';
+export * from './reminders';
+export * from './plans';
