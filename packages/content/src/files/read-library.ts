@@ -17,6 +17,7 @@ export interface Piece<Value> {
 }
 
 export interface LibrarySource {
+  files: string[];
   devotionals: Piece<LibraryDevotional>[];
   paths: Piece<PathText & { id: string }>[];
   lessons: Piece<LibraryLesson>[];
@@ -89,7 +90,12 @@ function readInto(library: LibrarySource, file: SourceFile): void {
 
 export function readLibrary(folder: string): LibrarySource {
   if (!existsSync(folder)) throw new Error(`There is no library at ${folder}.`);
+  const files = readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((name) => /\.ya?ml$/i.test(name))
+    .map((name) => name.replaceAll(sep, '/'))
+    .sort();
   const library: LibrarySource = {
+    files,
     devotionals: [],
     paths: [],
     lessons: [],
@@ -98,11 +104,7 @@ export function readLibrary(folder: string): LibrarySource {
     glossary: [],
     findings: [],
   };
-  const names = readdirSync(folder, { recursive: true, encoding: 'utf8' })
-    .filter((name) => /\.ya?ml$/i.test(name))
-    .map((name) => name.replaceAll(sep, '/'))
-    .sort();
-  for (const name of names) {
+  for (const name of files) {
     const file = readSourceFile(folder, name);
     if (file.syntaxErrors.length > 0) library.findings.push(...file.syntaxErrors);
     else readInto(library, file);
