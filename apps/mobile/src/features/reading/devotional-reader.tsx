@@ -1,0 +1,80 @@
+import type { Devotional } from '@devotional/domain';
+import { displayReference } from '@devotional/scripture';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useReading } from '../../shared/data/today';
+import { formatWeekdayAndDate } from '../../shared/dates';
+import { AskAbout } from '../../shared/passage/ask-about';
+import { PassageText } from '../../shared/passage/passage-text';
+import { ReferenceLink } from '../../shared/passage/reference-link';
+import { usePassage } from '../../shared/passage/use-passage';
+import { ReadingSizeButton } from '../../shared/reading-size';
+import { useRouter, type ScreenProps } from '../../shared/routes';
+import { Screen } from '../../shared/screen';
+import { Card } from '../../ui/card';
+import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { DevotionalNote } from './devotional-note';
+import { MissingReading, PassageContext } from './reading-parts';
+
+function DevotionalPage({ devotional: opened }: { devotional: Devotional }): ReactElement {
+  // An editor may replace the day's devotional while someone is reading it and writing a note.
+  const [devotional] = useState(opened);
+  const { title, theme, context, passageRef, body, question, prayer, furtherReading } = devotional;
+  const router = useRouter();
+  const passage = usePassage(passageRef);
+  return (
+    <Screen title={formatWeekdayAndDate(devotional.publishDate)} actions={<ReadingSizeButton />}>
+      <Stack gap="xs">
+        {theme && <Text preset="label">{theme}</Text>}
+        <Text preset="title">{title}</Text>
+      </Stack>
+      <PassageContext text={context} place="before" />
+      <Card style={{ paddingTop: space.xs }}>
+        <ReferenceLink reference={passageRef} />
+        {passage && <PassageText passage={passage} preset="prose" />}
+      </Card>
+      <PassageContext text={context} place="after" />
+      <Stack gap="lg">
+        {body.split(/\n\s*\n/).map((paragraph, index) => (
+          <Text key={index} preset="prose" selectable>
+            {paragraph}
+          </Text>
+        ))}
+      </Stack>
+      {prayer && (
+        <Stack gap="xs">
+          <Text preset="label">A prayer</Text>
+          <Text preset="prose" selectable>
+            {prayer}
+          </Text>
+        </Stack>
+      )}
+      <Card surface="wash">
+        <Text preset="label">To think about</Text>
+        <Text preset="prose">{question}</Text>
+      </Card>
+      <DevotionalNote devotional={devotional} />
+      <View>
+        {furtherReading && (
+          <Row
+            icon={BookOpen}
+            title={`Read further: ${displayReference(furtherReading)}`}
+            onPress={() => router.push('Passage', { reference: furtherReading })}
+          />
+        )}
+        <AskAbout reference={passageRef} />
+      </View>
+    </Screen>
+  );
+}
+
+export function DevotionalReader({ route }: ScreenProps<'DevotionalReader'>): ReactElement {
+  const { date } = route.params;
+  const reading = useReading(date);
+  if (!reading?.devotional) return <Screen title="Devotional">{reading && <MissingReading />}</Screen>;
+  return <DevotionalPage key={date} devotional={reading.devotional} />;
+}

@@ -1,0 +1,2 @@
+/** A browser's vibration is too coarse for this. */
+export function lightHaptic(): void {}

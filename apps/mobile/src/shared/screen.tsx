@@ -1,0 +1,100 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../ui/button';
+import { Inline } from '../ui/stack';
+import { Text } from '../ui/text';
+import { column, space, useTheme } from '../ui/theme';
+import { useGoBack } from './routes';
+
+// Room beneath the caret for a field's counter and the button that follows it.
+const KEYBOARD_CLEARANCE = 96;
+
+interface ScreenProps {
+  title?: string;
+  /** A tab has a large title and no way back. A `bare` screen has no header. */
+  kind?: 'pushed' | 'tab' | 'bare';
+  /** Icon buttons at the header's right. */
+  actions?: ReactNode;
+  /** Stays in view beneath the content. A form's buttons go in the content, where the keyboard can't cover them. */
+  footer?: ReactNode;
+  /** False when the child scrolls by itself, as a list does; it then applies `column` to its own content. */
+  scroll?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  kind = 'pushed',
+  actions,
+  footer,
+  scroll = true,
+  scrollRef,
+  children,
+}: ScreenProps): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const bottom = kind === 'tab' ? 0 : insets.bottom;
+  return (
+    <View
+      role="main"
+      style={{
+        flex: 1,
+        backgroundColor: theme.paper,
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      {kind !== 'bare' && title !== undefined && (
+        <Inline
+          gap="xs"
+          style={[column, { minHeight: 60, paddingHorizontal: space.sm, paddingVertical: space.xs }]}
+        >
+          {kind === 'pushed' && <IconButton label="Back" icon={ChevronLeft} onPress={goBack} />}
+          <Text
+            preset={kind === 'tab' ? 'title' : 'strong'}
+            role="heading"
+            aria-level={1}
+            style={{ flex: 1, paddingLeft: kind === 'tab' ? space.md : 0 }}
+          >
+            {title}
+          </Text>
+          {actions}
+        </Inline>
+      )}
+      {scroll ? (
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          style={{ flex: 1 }}
+          contentContainerStyle={[
+            column,
+            {
+              flexGrow: 1,
+              gap: space.gutter,
+              paddingTop: space.sm,
+              paddingBottom: space.gutter + (footer ? 0 : bottom),
+            },
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={{ flex: 1, paddingBottom: footer ? 0 : bottom }}>{children}</View>
+      )}
+      {footer ? (
+        <View style={{ borderTopWidth: 1, borderTopColor: theme.hairline, paddingBottom: bottom }}>
+          <View style={[column, { gap: space.sm, paddingVertical: space.md }]}>{footer}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { Inline, Stack } from './stack';
+import { Text, useTypeStyle } from './text';
+import { space, useTheme } from './theme';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
+  label: string;
+  /** For a field whose purpose is plain without it, such as search. Screen readers still hear it. */
+  hideLabel?: boolean;
+  value: string;
+  hint?: string;
+  error?: string;
+  /** Counts the characters when near this. Longer text isn't cut, so that a paste loses nothing. */
+  limit?: number;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  limit,
+  style,
+  ...input
+}: TextFieldProps): ReactElement {
+  const theme = useTheme();
+  const type = useTypeStyle('body');
+  const [contentHeight, setContentHeight] = useState(0);
+  const { length } = input.value;
+  const counted = limit !== undefined && length >= limit * 0.8;
+  // A phone's multi-line field grows by itself.
+  const grows = input.multiline && Platform.OS === 'web';
+  return (
+    <Stack gap="xs">
+      {!hideLabel && (
+        <Text preset="strong" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={theme.muted}
+        selectionColor={theme.leaf}
+        keyboardAppearance={theme.dark ? 'dark' : 'light'}
+        onContentSizeChange={
+          grows ? (event) => setContentHeight(event.nativeEvent.contentSize.height) : undefined
+        }
+        {...input}
+        style={[
+          type,
+          { minHeight: 52, paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: space.md },
+          { backgroundColor: theme.card, borderWidth: 1, borderColor: error ? theme.clay : theme.outline },
+          input.multiline && { minHeight: 132, maxHeight: 280, textAlignVertical: 'top' },
+          grows && length > 0 && { height: contentHeight },
+          style,
+        ]}
+      />
+      {Boolean(error ?? hint ?? counted) && (
+        <Inline spread style={{ alignItems: 'flex-start' }}>
+          <Text
+            key={error}
+            preset="caption"
+            colour={error ? 'clay' : 'muted'}
+            role={error ? 'alert' : undefined}
+          >
+            {error ?? hint}
+          </Text>
+          {counted && (
+            <Text preset="caption" colour={length > limit ? 'clay' : 'muted'} style={{ flexShrink: 0 }}>
+              {`${length.toLocaleString('en-US')} / ${limit.toLocaleString('en-US')}`}
+            </Text>
+          )}
+        </Inline>
+      )}
+    </Stack>
+  );
+}

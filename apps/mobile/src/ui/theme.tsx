@@ -1,0 +1,67 @@
+import { createContext, use } from 'react';
+
+const light = {
+  dark: false,
+  paper: '#F7F3EA',
+  card: '#FFFDF8',
+  wash: '#E6ECDC',
+  hairline: '#E4DDCD',
+  ink: '#232B25',
+  muted: '#5A6359',
+  moss: '#35603F',
+  gold: '#835A12',
+  clay: '#A0402C',
+  /** For the edges of controls, never for text. */
+  outline: '#788073',
+  scrim: 'rgba(19, 25, 21, 0.45)',
+  leaf: '#55834F',
+  deepLeaf: '#35603F',
+  youngLeaf: '#8DB073',
+  bark: '#7A5A3E',
+  soil: '#D5C5A5',
+  fruit: '#E9B949',
+};
+
+export type Theme = typeof light;
+export type Colour = Exclude<keyof Theme, 'dark'>;
+
+const dark: Theme = {
+  dark: true,
+  paper: '#131915',
+  card: '#1C241E',
+  wash: '#253127',
+  hairline: '#2C362E',
+  ink: '#ECE8DC',
+  muted: '#A7B0A3',
+  moss: '#9CC79B',
+  gold: '#E0B866',
+  clay: '#EE9C87',
+  outline: '#778375',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  leaf: '#6FA268',
+  deepLeaf: '#4F8558',
+  youngLeaf: '#A5C98B',
+  bark: '#B08C66',
+  soil: '#463E30',
+  fruit: '#F0C868',
+};
+
+export const themes = { light, dark };
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 32, xxl: 48 };
+export const RADIUS = 20;
+export const TOUCH_TARGET = 48;
+
+/** The reading column, which a wide screen centres. */
+export const column = {
+  width: '100%',
+  maxWidth: 680,
+  alignSelf: 'center',
+  paddingHorizontal: space.gutter,
+} as const;
+
+export const ThemeContext = createContext<Theme>(light);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
