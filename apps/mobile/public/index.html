@@ -31,6 +31,13 @@
           background: #131915;
         }
       }
+      textarea {
+        field-sizing: content;
+      }
+      /* A smaller span, such as a verse number, must not push its line apart from the next. */
+      [dir='auto'] span[style*='font-size'] {
+        line-height: 1;
+      }
       :focus-visible {
         outline: 2px solid #55834f;
         outline-offset: 2px;

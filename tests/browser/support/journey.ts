@@ -118,6 +118,8 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
     ).toEqual([]);
   }).toPass({ timeout: 15_000 });
 
+  await expect(text(page, 'Something went wrong')).toBeHidden();
+
   const folder = process.env.SCREENSHOTS;
   const size = page.viewportSize();
   if (!folder || !size) return;

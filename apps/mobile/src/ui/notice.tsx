@@ -15,7 +15,7 @@ interface NoticeProps {
 
 export function Notice({ message, icon, failure, children }: NoticeProps): ReactElement {
   return (
-    <Card surface="wash" style={{ paddingVertical: space.md, borderRadius: space.lg }}>
+    <Card surface={failure ? 'card' : 'wash'} style={{ paddingVertical: space.md, borderRadius: space.lg }}>
       <Inline gap="md" role={failure ? 'alert' : 'status'} aria-live="polite">
         {icon && <Icon glyph={icon} colour={failure ? 'clay' : 'moss'} />}
         <Text colour={failure ? 'clay' : 'ink'}>{message}</Text>

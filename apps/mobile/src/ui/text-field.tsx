@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { type ReactElement, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
 import { Inline, Stack } from './stack';
 import { Text, useTypeStyle } from './text';
 import { space, useTheme } from './theme';
@@ -27,11 +27,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const theme = useTheme();
   const type = useTypeStyle('body');
-  const [contentHeight, setContentHeight] = useState(0);
   const { length } = input.value;
   const counted = limit !== undefined && length >= limit * 0.8;
-  // A phone's multi-line field grows by itself.
-  const grows = input.multiline && Platform.OS === 'web';
   return (
     <Stack gap="xs">
       {!hideLabel && (
@@ -45,16 +42,12 @@ export function TextField({
         placeholderTextColor={theme.muted}
         selectionColor={theme.leaf}
         keyboardAppearance={theme.dark ? 'dark' : 'light'}
-        onContentSizeChange={
-          grows ? (event) => setContentHeight(event.nativeEvent.contentSize.height) : undefined
-        }
         {...input}
         style={[
           type,
           { minHeight: 52, paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: space.md },
           { backgroundColor: theme.card, borderWidth: 1, borderColor: error ? theme.clay : theme.outline },
           input.multiline && { minHeight: 132, maxHeight: 280, textAlignVertical: 'top' },
-          grows && length > 0 && { height: contentHeight },
           style,
         ]}
       />

@@ -9,7 +9,7 @@ import { useRouter } from '../../shared/routes';
 import { Screen } from '../../shared/screen';
 import { Inline, Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { TOUCH_TARGET, useTheme } from '../../ui/theme';
+import { space, TOUCH_TARGET, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { Growth } from './growth';
 import { ReadingCards } from './reading-cards';
@@ -36,7 +36,7 @@ export function TodayScreen(): ReactElement {
   );
   return (
     <Screen kind="tab">
-      <Stack>
+      <Stack style={{ paddingTop: space.xs }}>
         <Inline spread>
           <View style={{ flex: 1 }}>
             <Text preset="caption">{formatWeekdayAndDate(today)}</Text>
