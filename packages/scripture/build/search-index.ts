@@ -1,14 +1,14 @@
 import type { Translation } from '../src/canon';
 import { pack, type StoredIndex, type StoredWording } from '../src/search/packed';
-import { foldWord, isStopTerm, splitWords } from '../src/search/words';
+import { foldWord, isStopTerm, resolveHyphens, splitWords } from '../src/search/words';
 import { readText } from '../src/stored-verse';
 
 /** The translations hyphenate names differently, so a name is indexed as one word. */
 function wordsOf(storedVerse: string): string[] {
   const text = readText(storedVerse).replace(/\b[A-Z][a-z]*(?:-[A-Za-z]+)+/g, (name) =>
-    /^(God|Self|[A-Z][a-z]+ty)-/.test(name) ? name : name.replaceAll('-', ''),
+    /^(God|Self|[A-Z][a-z]+ty)-|-in-/.test(name) ? name : name.replaceAll('-', ''),
   );
-  return splitWords(text.replaceAll('-', ' '));
+  return splitWords(text);
 }
 
 function tally<Item>(items: Item[]): Map<Item, number> {
@@ -18,7 +18,11 @@ function tally<Item>(items: Item[]): Map<Item, number> {
 }
 
 export function buildSearchIndex(storedVerses: Record<Translation, string[]>): StoredIndex {
-  const [kjv, web] = [storedVerses.kjv.map(wordsOf), storedVerses.web.map(wordsOf)];
+  const hyphenated = [storedVerses.kjv.map(wordsOf), storedVerses.web.map(wordsOf)];
+  const spellings = new Set(hyphenated.flat(2));
+  const [kjv = [], web = []] = hyphenated.map((verses) =>
+    verses.map((verse) => resolveHyphens(verse, (word) => spellings.has(word))),
+  );
   const words = [...tally([...kjv, ...web].flat())]
     .sort((one, other) => other[1] - one[1])
     .map(([word]) => word);

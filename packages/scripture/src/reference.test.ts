@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { countVerses, displayReference, formatReference, parseReference } from '.';
-import { referenceAt, referencesOverlap, verseRange, VERSES_IN_BIBLE } from '.';
+import {
+  countVerses,
+  displayReference,
+  formatReference,
+  parseReference,
+  referenceAt,
+  referencesOverlap,
+  verseRange,
+  VERSES_IN_BIBLE,
+} from '.';
 
 describe('parseReference', () => {
   test.each([

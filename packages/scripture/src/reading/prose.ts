@@ -9,6 +9,7 @@ const COUNTED = new RegExp(
   `^(?:[%$£€]|(?:st|nd|rd|th|k)\\b|,\\d{3}|[ -]*(?:(?:second|minute|hour|day|night|week|month|year|time|mile|dollar|pound|kid|son|daughter|hundred|thousand|million)s?|percent|children|people|men|women|o.clock|[ap]\\.?m)\\b)`,
   'i',
 );
+const WORDS_COUNTED = /^ +(?:others?|more|of|things?|verses?|chapters?|ways?|reasons?)\b/i;
 const DETERMINER = /\b(?:my|your|his|her|our|their|a|the|new|old|this|that|to)\s+$/i;
 
 /** Whether what the parser took for a reference is ordinary English, as in "I am 5 days sober". */
@@ -17,6 +18,11 @@ export function readsAsProse(text: string, { start, end, from }: ParsedPassage):
   const before = text.slice(Math.max(0, start - 40), start);
   const after = text.slice(end, end + 40);
   if (!/\w/.test(before + after)) return false;
+
+  // After a reference, a number alone is another verse or chapter: "John 3:16 and 18".
+  const isBareNumber = /^(\d+|[a-z]+)$/i.test(written);
+  if (isBareNumber)
+    return !/^\d/.test(written) || /\d\. +$/.test(before) || COUNTED.test(after) || WORDS_COUNTED.test(after);
 
   const name = /^[a-z]+/i.exec(written)?.[0] ?? '';
   const word = name.toLowerCase();

@@ -14,11 +14,13 @@ export interface TypedReference {
 
 const BOOK_ALONE =
   /^\s*(?:(?:[1-3](?:st|nd|rd)?|i{1,3} |first |second |third )\s*)?([a-z]+)(?: of [a-z]+)?[\s.]*$/i;
+/** The parser takes these for books, but nobody who types one alone means that. */
+const ONLY_A_WORD = /^\s*(son|kin|king|judge|act|roman|number|the)\s*$/i;
 const BETWEEN_REFERENCES = /\b(?:and|the|book|gospel|of|kjv|web|niv|esv)\b|[^a-z0-9]/gi;
 
 async function readBook(text: string): Promise<Reference[]> {
   const name = BOOK_ALONE.exec(text)?.[1];
-  if (!name || !beginsBookName(name.toLowerCase())) return [];
+  if (!name || ONLY_A_WORD.test(text) || !beginsBookName(name.toLowerCase())) return [];
   const passage = (await parseCitations(tidy(`${text} 1:1`)))[0]?.[0];
   if (!passage || text.slice(0, passage.start).trim() !== '') return [];
   return [makeReference({ book: passage.from.book, chapter: 1 })];

@@ -14,6 +14,9 @@ const SPELT_NUMBER = new RegExp(
   'gi',
 );
 
+// "Psalm one nineteen": the first psalm has only six verses.
+const SPOKEN_PSALM = /(\bpsalms? +)1( +)([1-5]\d)\b/gi;
+
 function valueOf(spelt: string): number {
   const [, rest] = spelt.split('hundred');
   const words = (rest ?? spelt).split(/[ -]/);
@@ -30,6 +33,7 @@ export function tidy(text: string): string {
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[：∶]/g, ':')
     .replace(SPELT_NUMBER, (spelt) => String(valueOf(spelt.toLowerCase())).padStart(spelt.length))
+    .replace(SPOKEN_PSALM, (_, psalm: string, gap: string, rest: string) => `${psalm}${gap}1${rest}`)
     .replace(/\b[a-z]{5,20}(?=\.? {0,20}(?:ch(?:apter)?\.? {0,20})?\d)/gi, (word) => {
       const name = correctBookName(word.toLowerCase());
       return name && name !== word.toLowerCase()

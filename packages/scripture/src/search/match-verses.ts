@@ -8,10 +8,10 @@ import { isStopTerm } from './words';
 
 const CANDIDATES = 120;
 /** A query's rarest terms choose the candidates, up to this many postings. All its words then rank them. */
-const POSTINGS_READ = 2500;
+const POSTINGS_READ = 1500;
 const PHRASES_READ = 2000;
 const WELL_KNOWN_BOOST = 1.6;
-const weights = { found: 0.5, inOrder: 0.5, phrase: 0.12, wellKnown: 0.14, length: 0.02 };
+const weights = { found: 0.5, inOrder: 0.5, phrase: 0.07, wellKnown: 0.14, length: 0.02 };
 
 export interface VerseMatch extends Likeness {
   id: VerseId;
@@ -80,12 +80,14 @@ export function matchVerses(index: VerseIndex, query: QueryWord[], options: Matc
   return [...candidates]
     .map((id) => {
       const { found, inOrder } = likenessOf({ first: id, last: id });
+      // Verses with the very phrase keep the Bible's order; among others, the shorter is the closer.
+      const length = phrased.has(id) && query.length > 1 ? 1 : kjv.startOf(id + 1) - kjv.startOf(id);
       const score =
         weights.found * found +
         weights.inOrder * Math.max(inOrder.kjv, inOrder.web) +
         (phrased.has(id) ? weights.phrase : 0) +
         (isWellKnown(id) ? weights.wellKnown * found : 0) -
-        weights.length * Math.log(kjv.startOf(id + 1) - kjv.startOf(id));
+        weights.length * Math.log(length);
       return { id, score, found, inOrder };
     })
     .filter(({ id, found }) => found >= leastFound || phrased.has(id))

@@ -1,7 +1,7 @@
 import { translations } from '../canon';
 import { WHOLE_BIBLE, type VerseIndex } from './verse-index';
 import { SYNONYMS } from './word-tables';
-import { foldWord, splitWords } from './words';
+import { foldWord, resolveHyphens, splitWords } from './words';
 
 const COMPLETIONS = 8;
 const strengths = { completion: 0.95, completionOfWord: 0.6, correction: 0.9, synonym: 0.65 };
@@ -33,12 +33,8 @@ export function bibleWords(index: VerseIndex, text: string): string[] {
     const ids = wordIdsOf(index, pair) ?? [];
     return translations.some((name) => index.wordings[name].findPhrase(ids, WHOLE_BIBLE, 1).length > 0);
   };
-  const pieces = splitWords(text).flatMap((word) => {
-    const joined = word.replaceAll('-', '');
-    return known(joined) ? joined : word.split('-');
-  });
   const words: string[] = [];
-  for (const piece of pieces) {
+  for (const piece of resolveHyphens(splitWords(text), known)) {
     const last = words.at(-1) ?? '';
     const joins = last.length > 2 && piece.length > 1 && known(last + piece) && !standApart([last, piece]);
     words.push(joins ? words.pop() + piece : piece);

@@ -1,18 +1,21 @@
 import { translations, type Translation } from '../canon';
 import { loadPassage, passageText } from '../passage';
 import type { Reference } from '../reference';
-import { referenceAt, type VerseRange } from '../verse-id';
+import { referenceAt, type VerseId, type VerseRange } from '../verse-id';
 import { measureLikeness } from './likeness';
 import { matchVerses } from './match-verses';
 import { bibleWords, readQuery, wordIdsOf } from './query';
 import { loadVerseIndex, WHOLE_BIBLE } from './verse-index';
+import { isWellKnown } from './well-known';
 import { bareLetters } from './words';
 
 const PLACES_TRIED = 20;
 /** Enough to tell which passage a longer text is. */
 const WORDS_COMPARED = 120;
 const FEWEST_WORDS = 4;
-const LEAST_LIKENESS = 0.6;
+/** A few words resemble some verse by chance, so a short text must be closer, unless the verse is a famous one. */
+const leastLikeness = { short: 0.8, wellKnown: 0.6, long: 0.45 };
+const LONG_TEXT = 16;
 /** How much likeness a neighbouring verse must add to count as part of what was reworded. */
 const NEIGHBOUR_GAIN = 0.08;
 
@@ -23,7 +26,7 @@ export interface Quotation {
 
 export interface Rewording {
   reference: Reference;
-  /** From 0.6 to 1. */
+  /** The share of the text that the verses have, up to 1. */
   likeness: number;
 }
 
@@ -55,6 +58,11 @@ export async function findQuotation(
   return undefined;
 }
 
+function likenessNeeded(verse: VerseId, words: number): number {
+  if (words >= LONG_TEXT) return leastLikeness.long;
+  return isWellKnown(verse) ? leastLikeness.wellKnown : leastLikeness.short;
+}
+
 /** The verses that a text is a rewording of, if it is close enough to any. */
 export async function findRewording(text: string): Promise<Rewording | undefined> {
   const index = await loadVerseIndex();
@@ -76,6 +84,6 @@ export async function findRewording(text: string): Promise<Rewording | undefined
   }
 
   return matchVerses(index, query, { within: WHOLE_BIBLE, limit: 3, phraseOnly: false, leastFound: 0 })
-    .map(({ id }) => widen({ first: id, last: id }))
-    .find(({ likeness }) => likeness >= LEAST_LIKENESS);
+    .map(({ id }) => ({ id, rewording: widen({ first: id, last: id }) }))
+    .find(({ id, rewording }) => rewording.likeness >= likenessNeeded(id, query.length))?.rewording;
 }

@@ -102,6 +102,6 @@ export async function searchBible(text: string, options: SearchOptions): Promise
     }),
   );
   // A book's name, such as Job or Numbers, is also a word.
-  const onlyReference = !bookAlone && (named.length > 0 || problem !== null);
+  const onlyReference = bookAlone ? /\d/.test(text) : named.length > 0 || problem !== null;
   return { results: onlyReference ? named : [...named, ...(await searchWords(text, options))], problem };
 }

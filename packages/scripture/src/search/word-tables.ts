@@ -70,5 +70,5 @@ export const SYNONYMS = groups(`
   servant slave, rescue save deliver, trust believe faith, mercy compassion kindness, stranger foreigner alien,
   orphan fatherless, church assembly, boat ship, sick ill, body flesh, raise train, teach instruct,
   discipline chasten correct, shine glow, search seek look, hate despise, earth world land, sky heaven firmament,
-  person man people, everything all, everyone all, stay abide remain, beam plank log, speck mote splinter,
+  person man people other, everything all, everyone all, anything nothing, stay abide remain, beam plank log, speck mote splinter,
   burden load laden, lack want need, rejoice joy, endure persevere, encourage exhort comfort, holy sacred`);

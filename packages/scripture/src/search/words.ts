@@ -33,6 +33,15 @@ export function splitWords(text: string): string[] {
   return speltOut.replaceAll("'", '').match(/[a-z0-9]+(?:-[a-z0-9]+)*/g) ?? [];
 }
 
+/** Joins a hyphenated word that the Bible also spells as one, like "stiff-necked", and splits any other. */
+export function resolveHyphens(words: string[], isInBible: (word: string) => boolean): string[] {
+  if (!words.some((word) => word.includes('-'))) return words;
+  return words.flatMap((word) => {
+    const joined = word.replaceAll('-', '');
+    return isInBible(joined) ? joined : word.split('-');
+  });
+}
+
 function modernise(word: string): string {
   if (NOT_OLD.test(word)) return word;
   const american = word.replace(/^(.{3,}|od)our/, '$1or');
