@@ -13,6 +13,7 @@ const ES_MODULES = [
   'destr',
   'ufo',
   'stemmer',
+  'bible-passage-reference-parser',
   'nanoid',
 ];
 

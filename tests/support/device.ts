@@ -7,6 +7,7 @@ import { openSqlite } from './sqlite';
 export interface TestDevice extends Client {
   /** Set to false to cut the device off. */
   online: boolean;
+  database: Device['database'];
   /** Kills the app and opens it again on the same storage. */
   restart(): Promise<void>;
   /** Registers, and finishes Onboarding. Returns the email. */
@@ -37,6 +38,7 @@ export async function openDevice(serverUrl: string, overrides: Partial<Device> =
   const device: TestDevice = {
     ...(await openClient(hardware)),
     online: true,
+    database: hardware.database,
     restart: async () => void Object.assign(device, await openClient(hardware)),
     async signUp(profile) {
       const email = `${randomUUID()}@example.com`;
