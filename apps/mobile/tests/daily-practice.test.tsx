@@ -12,6 +12,7 @@ async function markScriptureRead() {
 
 async function logPrayer(title) {
   await press('Log prayer');
+  await press(/^Write a prayer/);
   await type('Title', title);
   await press('Save');
 }

@@ -17,7 +17,6 @@ export { countWaiting, rejectedChanges, retryRejected, type RejectedChange } fro
 export * from './account';
 export * from './bible';
 export * from './chat';
-export * from './journal';
 export * from './lessons';
 export * from './memory';
 export * from './plans';

@@ -16,6 +16,7 @@ export async function completeDevotional(page: Page, note = ''): Promise<void> {
 
 export async function logPrayer(page: Page, title: string): Promise<void> {
   await button(page, 'Log prayer').click();
+  await button(page, /^Write a prayer/).click();
   await field(page, 'Title').fill(title);
   await button(page, 'Save').click();
   await expect(button(page, 'Log prayer')).toBeVisible();

@@ -1,4 +1,5 @@
 import type { Plant, PlantStage } from '@devotional/domain';
+import { nameOfNextAddition } from '../ui/plant/garden';
 
 export const STAGE_NAMES: Record<PlantStage, string> = {
   seed: 'Seed',
@@ -12,8 +13,7 @@ export function formatXp(xp: number): string {
   return `${xp.toLocaleString('en-US')} XP`;
 }
 
-export function describeNextGrowth({ nextStage, xpToNext }: Plant): string {
-  return nextStage
-    ? `${formatXp(xpToNext)} to ${STAGE_NAMES[nextStage].toLowerCase()}`
-    : 'Rooted and bearing fruit';
+export function describeNextGrowth({ nextStage, gardenAdditions, xpToNext }: Plant): string {
+  if (nextStage) return `${formatXp(xpToNext)} to ${STAGE_NAMES[nextStage].toLowerCase()}`;
+  return `Rooted and bearing fruit. ${formatXp(xpToNext)} to ${nameOfNextAddition(gardenAdditions)}`;
 }

@@ -1,7 +1,7 @@
 import type { Selection } from '@devotional/client';
 import type { RecordOf, SyncRecord, TableName } from '@devotional/domain';
 import { FlashList } from '@shopify/flash-list';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { column, space } from '../ui/theme';
@@ -26,7 +26,8 @@ export function RecordList<Table extends TableName>(props: RecordListProps<Table
     queryFn: ({ pageParam }) => store.list(table, { ...selection, after: pageParam, limit: PAGE_SIZE }),
     initialPageParam: undefined as SyncRecord | undefined,
     getNextPageParam: (page) => page[PAGE_SIZE - 1] as SyncRecord | undefined,
-    placeholderData: keepPreviousData,
+    // The old rows stay while a filter's load, unless they are another table's.
+    placeholderData: (rows, query) => (query?.queryKey[1] === table ? rows : undefined),
     meta: { topics: [table] },
   });
   return (

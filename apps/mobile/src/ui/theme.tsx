@@ -20,6 +20,8 @@ const light = {
   bark: '#7A5A3E',
   soil: '#D5C5A5',
   fruit: '#E9B949',
+  blossom: '#FFFDF8',
+  water: '#6F9FB0',
 };
 
 export type Theme = typeof light;
@@ -44,6 +46,8 @@ const dark: Theme = {
   bark: '#B08C66',
   soil: '#463E30',
   fruit: '#F0C868',
+  blossom: '#F3E9DC',
+  water: '#7FB0C0',
 };
 
 export const themes = { light, dark };

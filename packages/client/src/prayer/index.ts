@@ -1,1 +1,2 @@
 export * from './prayers';
+export * from './rotation';

@@ -16,14 +16,18 @@ export function savePrayer(store: Store, id: string, words: PrayerWords): Promis
   });
 }
 
-export function setAnswered(store: Store, id: string, answered: boolean): Promise<void> {
-  return store.write((transaction) =>
-    transaction.put('prayer', {
+/** Undoing it keeps the words about how it was answered, in case the undoing was a slip. */
+export function setAnswered(store: Store, id: string, answered: boolean, answer?: string): Promise<void> {
+  return store.write(async (transaction) => {
+    const answeredAt =
+      (await transaction.get('prayer', id))?.answeredAt ?? new Date(transaction.now).toISOString();
+    await transaction.put('prayer', {
       id,
       status: answered ? 'answered' : 'open',
-      answeredAt: answered ? new Date(transaction.now).toISOString() : null,
-    }),
-  );
+      answeredAt: answered ? answeredAt : null,
+      ...(answer !== undefined && { answer }),
+    });
+  });
 }
 
 export function deletePrayer(store: Store, id: string): Promise<void> {

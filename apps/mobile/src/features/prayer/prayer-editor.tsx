@@ -1,4 +1,4 @@
-import { deletePrayer, savePrayer, setAnswered, type PrayerWords } from '@devotional/client';
+import { deletePrayer, savePrayer, type PrayerWords } from '@devotional/client';
 import { PRAYER_CATEGORIES, PRAYER_LIMITS, prayerSchema } from '@devotional/domain';
 import { useState, type ReactElement } from 'react';
 import { useAcknowledge } from '../../shared/acknowledge';
@@ -17,6 +17,7 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { CATEGORIES } from './categories';
+import { PrayerAnswer } from './prayer-answer';
 
 const BLANK: PrayerWords = { title: '', body: '', category: 'request' };
 const CATEGORY_CHOICES = PRAYER_CATEGORIES.map((value) => ({ value, label: CATEGORIES[value].label }));
@@ -35,6 +36,7 @@ export function PrayerEditor({ route }: ScreenProps<'PrayerEditor'>): ReactEleme
   const stored = useRecord('prayer', openedId ?? '');
   const draft = useDraft<PrayerWords>(`prayer:${openedId ?? 'new'}`);
   const [tried, setTried] = useState(false);
+  const [discarding, setDiscarding] = useState(false);
   const [deleting, setDeleting] = useState(false);
 
   const words = wordsOf(draft.value ?? stored ?? BLANK);
@@ -48,7 +50,6 @@ export function PrayerEditor({ route }: ScreenProps<'PrayerEditor'>): ReactEleme
     await draft.clear();
     goBack();
   });
-  const toggleAnswered = useAction(({ store }) => setAnswered(store, id, stored?.status !== 'answered'));
   const remove = useAction(async ({ store }) => {
     await deletePrayer(store, id);
     await draft.clear();
@@ -85,18 +86,30 @@ export function PrayerEditor({ route }: ScreenProps<'PrayerEditor'>): ReactEleme
       </Stack>
       <Stack>
         <Button label="Save" onPress={save.run} />
+        {draft.value && (
+          <Button
+            kind="plain"
+            label={stored ? 'Undo my changes' : 'Start again'}
+            onPress={() => setDiscarding(true)}
+          />
+        )}
         {stored && (
           <>
-            <Button
-              kind="outlined"
-              label={stored.status === 'answered' ? 'Mark as still open' : 'Mark answered'}
-              onPress={toggleAnswered.run}
-            />
+            <PrayerAnswer prayer={stored} />
             <EarlierVersions table="prayer" id={id} onUse={(version) => edit(wordsOf(version))} />
             <Button kind="plain" destructive label="Delete" onPress={() => setDeleting(true)} />
           </>
         )}
       </Stack>
+      {discarding && (
+        <Confirm
+          title="Discard what you've typed?"
+          message="It hasn't been saved, and can't be brought back."
+          action="Discard"
+          onConfirm={() => void draft.clear().then(() => setDiscarding(false))}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
       {deleting && (
         <Confirm
           title="Delete this prayer?"

@@ -49,7 +49,7 @@ export function Growth({ progress, today }: { progress: Progress; today: LocalDa
         aria-label={`${scores ? `${stage}, ${next}` : stage}. Open progress`}
         onPress={() => router.navigate('Progress')}
       >
-        <Plant stage={plant.stage} size={size} inView={useIsFocused()} />
+        <Plant stage={plant.stage} additions={plant.gardenAdditions} size={size} inView={useIsFocused()} />
       </Touchable>
       <Inline wrap gap="xs" style={{ justifyContent: 'center' }}>
         <Text preset="strong">{stage}</Text>

@@ -10,6 +10,7 @@ import {
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { deviceTimeZone } from '../../platform/time-zone';
+import { formatDate } from '../dates';
 import { useClient } from './client';
 import { useMember } from './member';
 import { useStored } from './queries';
@@ -75,4 +76,10 @@ export function useReading(date: LocalDate): Reading | undefined {
       };
     },
   });
+}
+
+/** Writes an instant as the date that it was for the member: "6 January 2027". */
+export function useDateOf(): (instant: string) => string {
+  const timeZone = useTimeZone();
+  return (instant) => formatDate(localDateAt(Date.parse(instant), timeZone), 'full');
 }

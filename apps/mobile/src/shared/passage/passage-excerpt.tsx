@@ -5,7 +5,7 @@ import { renderRuns } from './runs';
 import { usePassage } from './use-passage';
 
 const SPACE = { text: ' ', italic: false, smallCaps: false };
-const VERSES_SHOWN = 4;
+const VERSES_SHOWN = 6;
 
 interface PassageExcerptProps {
   reference: string;

@@ -13,7 +13,7 @@ interface Shape {
 }
 
 const LEAF = 'M0 0C5-9 19-10 30 0C19 9 6 8 0 0Z';
-const CANVAS = { viewBox: '0 0 200 200', width: '100%', height: '100%', 'aria-hidden': true };
+export const CANVAS = { viewBox: '0 0 200 200', width: '100%', height: '100%', 'aria-hidden': true };
 
 export function Ground(): ReactElement {
   const theme = useTheme();

@@ -10,6 +10,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import { Garden } from './garden';
 import { Ground, PlantDrawing } from './plant-drawing';
 
 const SWAY = { degrees: 1.5, timing: { duration: 2000, easing: Easing.inOut(Easing.sin) } };
@@ -44,12 +45,14 @@ function Growth({ from, to }: { from: PlantStage | null; to: PlantStage }): Reac
 
 interface PlantProps {
   stage: PlantStage;
+  /** How many things have come to the garden since the tree was grown. */
+  additions?: number;
   size: number;
   /** While false the plant waits, so that a new stage grows when someone is there to see it. */
   inView?: boolean;
 }
 
-export function Plant({ stage, size, inView = true }: PlantProps): ReactElement {
+export function Plant({ stage, additions = 0, size, inView = true }: PlantProps): ReactElement {
   const [shown, setShown] = useState<{ from: PlantStage | null; to: PlantStage }>({ from: null, to: stage });
   if (inView && shown.to !== stage) setShown({ from: shown.to, to: stage });
 
@@ -65,6 +68,11 @@ export function Plant({ stage, size, inView = true }: PlantProps): ReactElement 
       <Animated.View style={[StyleSheet.absoluteFill, ROOTED, swaying]}>
         <Growth key={shown.to} {...shown} />
       </Animated.View>
+      {additions > 0 && (
+        <View style={StyleSheet.absoluteFill}>
+          <Garden additions={additions} />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,0 +1,3 @@
+export { CatchUp } from './catch-up';
+export { Journal } from './journal';
+export { JournalEntry } from './journal-entry';
