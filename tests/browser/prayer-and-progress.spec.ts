@@ -93,7 +93,7 @@ test('a guided prayer, catching up, and the journal', async ({ page, signInWith 
   await field(page, 'Your words').fill('Waiting was worth it.');
   await checkScreen(page, 'journal-entry');
   await button(page, 'Save').click();
-  await text(page, 'Waiting was worth it.').click();
+  await button(page, /Waiting was worth it/).click();
   await button(page, 'Delete').click();
   await button(page, 'Delete entry').click();
   await expect(text(page, 'A day late.')).toBeVisible();

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@devotional/domain';
+import { zoneOffsetMs, type LocalDate } from '@devotional/domain';
 
 const STYLES = {
   weekday: { weekday: 'long' },
@@ -21,4 +21,9 @@ export function formatDate(date: LocalDate, style: keyof typeof STYLES): string 
 /** "Wednesday, 6 January" */
 export function formatWeekdayAndDate(date: LocalDate): string {
   return `${formatDate(date, 'weekday')}, ${formatDate(date, 'day')}`;
+}
+
+/** "07:30" */
+export function formatTime(instant: number, timeZone: string): string {
+  return new Date(instant + zoneOffsetMs(instant, timeZone)).toISOString().slice(11, 16);
 }

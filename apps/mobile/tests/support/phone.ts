@@ -5,6 +5,7 @@ import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { MIDDAY_ZONE as mockZone } from '../../../../tests/support/history';
 import { phone as mockPhone } from './hardware';
+import * as mockNotifications from './notifications';
 
 // jest-expo's fetch is a stub that answers nothing.
 const {
@@ -34,6 +35,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-notifications', () => mockNotifications);
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: mockZone, uses24hourClock: true }],

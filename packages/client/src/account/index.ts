@@ -1,1 +1,3 @@
-export {};
+export * from './export-document';
+export * from './export';
+export * from './unsent';

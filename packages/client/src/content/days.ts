@@ -3,6 +3,7 @@ import {
   contentStatusSchema,
   daysReplySchema,
   localDateAt,
+  type ContentStatus,
   type Day,
   type LocalDate,
 } from '@devotional/domain';
@@ -13,10 +14,12 @@ import { DEVICE_PREFIX, type Store } from '../store/store';
 /** How many days of devotionals the device keeps, on each side of today. */
 export const KEPT_DAYS = 60;
 
-/** Holds a `KeptDays`. It changes when the server's content does, so other content can follow it. */
-export const KEPT_DAYS_KEY = `${DEVICE_PREFIX}kept-days`;
+const KEPT_DAYS_KEY = `${DEVICE_PREFIX}kept-days`;
 
-export interface KeptDays {
+/** Holds the server's `ContentStatus`. It changes when the content does, so lessons can follow it. */
+export const CONTENT_STATUS_KEY = `${DEVICE_PREFIX}content-status`;
+
+interface KeptDays {
   version: string;
   from: LocalDate;
   to: LocalDate;
@@ -30,6 +33,14 @@ export async function readDay(reader: Reader, date: LocalDate): Promise<Day | nu
   return (await readDays(reader, date, date))[0] ?? null;
 }
 
+async function currentStatus(store: Store, http: Http, knownVersion?: string): Promise<ContentStatus> {
+  const kept = await store.value<ContentStatus>(CONTENT_STATUS_KEY);
+  if (kept && kept.version === knownVersion) return kept;
+  const status = await http.call('/content/status', { reply: contentStatusSchema });
+  if (status.version !== kept?.version) await store.setValue(CONTENT_STATUS_KEY, status);
+  return status;
+}
+
 /** Fetches the days that the device lacks, or all of them if the server's content has changed. */
 export async function refreshDays(
   store: Store,
@@ -37,8 +48,7 @@ export async function refreshDays(
   now: number,
   knownVersion?: string,
 ): Promise<void> {
-  const version =
-    knownVersion ?? (await http.call('/content/status', { reply: contentStatusSchema })).version;
+  const { version } = await currentStatus(store, http, knownVersion);
   // A day's margin on each side serves every time zone.
   const today = localDateAt(now, 'UTC');
   const wanted = { version, from: addDays(today, -KEPT_DAYS - 1), to: addDays(today, KEPT_DAYS + 1) };

@@ -1,8 +1,7 @@
+import { DRAFT_PREFIX } from '@devotional/client';
 import { useEffect, useRef, useState } from 'react';
 import { showError } from '../../ui/toast';
 import { useClient } from './client';
-
-export const DRAFT_PREFIX = 'draft:';
 
 export interface Draft<Value> {
   /** Undefined while loading; null if nothing has been typed. */
