@@ -69,6 +69,7 @@ test('signing out offline warns of two unsent entries, and exports them as text'
   await expect(text(page, 'Nothing waiting')).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Sign out').click();
+  await expect(button(page, 'Create account')).toBeVisible();
   await continueAsGuest(page);
   await expectTotals(page, '0 XP');
 });

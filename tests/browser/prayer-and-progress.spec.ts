@@ -50,6 +50,9 @@ test('praying through the list, answering a prayer, and finding one again', asyn
   await field(page, 'Prayer').fill('x'.repeat(300));
   await button(page, 'Save').click();
   await expect(text(page, 'Give your prayer a title.')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'New prayer').click();
+  await expect(field(page, 'Prayer')).toHaveValue('x'.repeat(300));
   await page.reload();
   await expect(field(page, 'Prayer')).toHaveValue('x'.repeat(300));
 });

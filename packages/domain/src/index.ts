@@ -22,6 +22,6 @@ export * from './tables/practice';
 export * from './tables/prayer';
 export * from './tables/tables';
 export * from './companion';
-export * from './subscription';
+export * from './contract/subscription';
 export * from './reminders';
 export * from './plans';

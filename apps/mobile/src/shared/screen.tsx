@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,15 +14,16 @@ const KEYBOARD_CLEARANCE = 96;
 
 interface ScreenProps {
   title?: string;
-  /** A tab has a large title and no way back. A `bare` screen has no header. */
-  kind?: 'pushed' | 'tab' | 'bare';
+  /** A tab has a large title and no way back; so has a `closable` screen, whose actions close it. A `bare` screen has no header. */
+  kind?: 'pushed' | 'tab' | 'closable' | 'bare';
   /** Icon buttons at the header's right. */
   actions?: ReactNode;
   /** Stays in view beneath the content. A form's buttons go in the content, where the keyboard can't cover them. */
   footer?: ReactNode;
   /** False when the child scrolls by itself, as a list does; it then applies `column` to its own content. */
   scroll?: boolean;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  /** When this changes, the content starts again from its top. */
+  page?: string | number;
   children?: ReactNode;
 }
 
@@ -32,12 +33,16 @@ export function Screen({
   actions,
   footer,
   scroll = true,
-  scrollRef,
+  page,
   children,
 }: ScreenProps): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    if (page !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [page]);
   const bottom = kind === 'tab' ? 0 : insets.bottom;
   return (
     <View
@@ -57,10 +62,10 @@ export function Screen({
         >
           {kind === 'pushed' && <IconButton label="Back" icon={ChevronLeft} onPress={goBack} />}
           <Text
-            preset={kind === 'tab' ? 'title' : 'strong'}
+            preset={kind === 'pushed' ? 'strong' : 'title'}
             role="heading"
             aria-level={1}
-            style={{ flex: 1, paddingLeft: kind === 'tab' ? space.md : 0 }}
+            style={{ flex: 1, paddingLeft: kind === 'pushed' ? 0 : space.md }}
           >
             {title}
           </Text>
@@ -69,7 +74,7 @@ export function Screen({
       )}
       {scroll ? (
         <KeyboardAwareScrollView
-          ref={scrollRef}
+          ref={scroller}
           tabIndex={0}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"

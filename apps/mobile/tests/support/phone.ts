@@ -36,6 +36,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-notifications', () => mockNotifications);
+jest.mock('expo-iap', () => ({
+  initConnection: () => Promise.reject(new Error('This phone has no store.')),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: mockZone, uses24hourClock: true }],

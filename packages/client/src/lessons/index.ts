@@ -1,1 +1,2 @@
-export {};
+export * from './paths';
+export * from './study';

@@ -75,6 +75,7 @@ function Guide({ passageRef, closing }: { passageRef: string; closing?: string |
   return (
     <Screen
       title={TITLE}
+      page={place}
       footer={
         <>
           {shows === 'prayer' ? (

@@ -34,6 +34,7 @@ function Round({ rotation, onFinished }: { rotation: Rotation; onFinished(): voi
   return (
     <Screen
       title={TITLE}
+      page={place}
       footer={
         <>
           <Button label="Prayed" onPress={() => prayed.run(prayer.id)} />

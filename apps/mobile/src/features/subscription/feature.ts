@@ -1,3 +1,12 @@
 import type { Feature } from '../../shared/feature';
+import { onDemand } from '../../shared/on-demand';
 
-export const subscription: Feature = {};
+const load = (): Promise<typeof import('./screens')> => import('./screens');
+
+export const subscription: Feature = {
+  screens: {
+    Paywall: { path: 'premium', title: 'Premium', component: onDemand(async () => (await load()).Paywall) },
+  },
+  background: onDemand(async () => (await load()).EntitlementKeeper),
+  settings: onDemand(async () => (await load()).SubscriptionRows),
+};

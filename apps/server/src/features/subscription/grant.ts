@@ -3,15 +3,6 @@ import type { Cli, Context } from '../../context';
 import { requireUserId } from '../../db/accounts';
 import { OperatorError } from '../../operator-error';
 
-export async function hasGrant({ db, now }: Context, userId: string): Promise<boolean> {
-  const grant = await db
-    .selectFrom('premium_grant')
-    .select('expires_at')
-    .where('user_id', '=', userId)
-    .executeTakeFirst();
-  return grant !== undefined && grant.expires_at > now();
-}
-
 async function grantPremium({ db }: Context, email: string, until: string): Promise<void> {
   if (!localDateSchema.safeParse(until).success)
     throw new OperatorError('--until: Use a real date, as YYYY-MM-DD.');

@@ -1,0 +1,3 @@
+export { EntitlementKeeper } from './entitlement-keeper';
+export { Paywall } from './paywall';
+export { SubscriptionRows } from './subscription-rows';

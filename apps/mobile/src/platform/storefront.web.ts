@@ -1,0 +1,1 @@
+export const openStorefront: typeof import('./storefront').openStorefront = async () => null;
