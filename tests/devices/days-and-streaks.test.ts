@@ -5,6 +5,7 @@ import {
   markScriptureRead,
   readDay,
   rejectedChanges,
+  saveNote,
   savePrayer,
   saveProfile,
   scriptureCompletionId,
@@ -78,7 +79,8 @@ test("a devotional opened at 23:58 and completed at 00:03 is Friday's", async ()
   const { device } = await member(NEW_YORK);
   const { devotional } = (await readDay(device.store, '2027-05-21'))!;
   at('2027-05-22T00:03-04:00');
-  await completeDevotional(device.store, { devotional, note: 'Late, but here.', openedAt });
+  await device.store.write((transaction) => saveNote(transaction, devotional, 'Late, but here.'));
+  await completeDevotional(device.store, { devotional, openedAt });
   expect(await device.store.list('note')).toMatchObject([
     { id: expect.stringMatching(/^2027-05-21:/), text: 'Late, but here.' },
   ]);

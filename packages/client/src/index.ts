@@ -8,7 +8,7 @@ export * from './practice/streak-machine';
 export * from './prayer';
 export { ApiError } from './session/http';
 export * from './session/session';
-export type { Page, Reader, Selection } from './store/reader';
+export type { Page } from './store/reader';
 export type { Sql, SqlValue } from './store/sql';
 export * from './store/store';
 export type { Edit, Transaction } from './store/transaction';

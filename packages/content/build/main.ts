@@ -6,6 +6,7 @@ import type { Calendar } from '../src/calendar';
 import { curlQuotes } from '../src/curl-quotes';
 import { readLibrary, type Piece } from '../src/files/read-library';
 import { describeFinding } from '../src/files/source-file';
+import { buildPlans } from './plans';
 
 const source = readLibrary(fileURLToPath(new URL('../../../content', import.meta.url)));
 const folder = new URL('../generated/', import.meta.url);
@@ -30,7 +31,7 @@ function writeModule(name: string, exports: Record<string, [type: string, code: 
   const code = entries.map(([key, [, value]]) => `export const ${key} = ${value};\n`);
   const declarations = entries.map(([key, [type]]) => `export const ${key}: ${type};\n`);
   const preamble = `import type { BookName } from '@devotional/scripture';
-import type { BookNotes, Calendar, GlossaryEntry, LibraryDevotional, LibraryPath, StudyNote } from '../src';
+import type { BookNotes, Calendar, GlossaryEntry, LibraryDevotional, LibraryPath, ReadingPlan, StudyNote } from '../src';
 type Loader<Data> = () => Promise<{ default: Data }>;
 export {};
 `;
@@ -59,7 +60,13 @@ const bookLoaders = values(source.bookNotes).map(
   (notes) => `  '${notes.book}': ${loaderOf(`notes-on-${bookSlug(notes.book)}`, notes)},\n`,
 );
 
+const plans = await buildPlans(
+  new URL('../../../content/plans.yaml', import.meta.url),
+  values(source.bookNotes),
+);
+
 writeModule('app', {
+  plansLoader: ['Loader<ReadingPlan[]>', loaderOf('plans', plans)],
   passageCalendar: ['Calendar<string>', JSON.stringify(calendar)],
   bookNotesLoaders: ['Partial<Record<BookName, Loader<BookNotes>>>', `{\n${bookLoaders.join('')}}`],
   glossaryLoader: ['Loader<GlossaryEntry[]>', loaderOf('glossary', values(source.glossary))],

@@ -1,4 +1,4 @@
-import type { Selection } from '@devotional/client';
+import type { Page } from '@devotional/client';
 import type { RecordOf, SyncRecord, TableName } from '@devotional/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
@@ -11,13 +11,13 @@ const PAGE_SIZE = 30;
 
 interface RecordListProps<Table extends TableName> {
   table: Table;
-  selection?: Selection;
+  selection?: Omit<Page, 'after' | 'limit'>;
   renderRecord(record: RecordOf<Table>): ReactElement;
   header?: ReactElement;
   empty: ReactElement;
 }
 
-/** A table's records, newest first, read a page at a time. It goes in a `Screen` with `scroll={false}`. */
+/** A table's records, newest first unless asked, read a page at a time. It goes in a `Screen` with `scroll={false}`. */
 export function RecordList<Table extends TableName>(props: RecordListProps<Table>): ReactElement {
   const { table, selection, renderRecord, header, empty } = props;
   const { store } = useClient();

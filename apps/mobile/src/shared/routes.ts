@@ -25,8 +25,8 @@ export interface Routes {
   Lesson: { lessonId: string };
   /** Goes back once the member is premium, or on to `lessonId` if one is given. */
   Paywall: { lessonId?: string } | undefined;
-  /** The Bible, open at the reference's chapter with its verses marked. */
-  Passage: { reference: string };
+  /** The Bible, open at the reference's chapter with its verses marked, or scrolled to the verse `at`. */
+  Passage: { reference: string; at?: string };
   Plans: undefined;
   /** With a reference, adds it to the verses being learned. */
   Memorise: { reference?: string } | undefined;

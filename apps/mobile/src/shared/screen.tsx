@@ -1,12 +1,15 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../ui/button';
+import { Icon } from '../ui/icon';
 import { Inline } from '../ui/stack';
 import { Text } from '../ui/text';
 import { column, space, useTheme } from '../ui/theme';
+import { Touchable } from '../ui/touchable';
 import { useGoBack } from './routes';
 
 // Room beneath the caret for a field's counter and the button that follows it.
@@ -14,6 +17,8 @@ const KEYBOARD_CLEARANCE = 96;
 
 interface ScreenProps {
   title?: string;
+  /** Makes the title a button, as for choosing a chapter. */
+  onPressTitle?(): void;
   /** A tab has a large title and no way back; so has a `closable` screen, whose actions close it. A `bare` screen has no header. */
   kind?: 'pushed' | 'tab' | 'closable' | 'bare';
   /** Icon buttons at the header's right. */
@@ -29,6 +34,7 @@ interface ScreenProps {
 
 export function Screen({
   title,
+  onPressTitle,
   kind = 'pushed',
   actions,
   footer,
@@ -61,14 +67,31 @@ export function Screen({
           style={[column, { minHeight: 60, paddingHorizontal: space.sm, paddingVertical: space.xs }]}
         >
           {kind === 'pushed' && <IconButton label="Back" icon={ChevronLeft} onPress={goBack} />}
-          <Text
-            preset={kind === 'pushed' ? 'strong' : 'title'}
+          <View
             role="heading"
             aria-level={1}
+            accessible={!onPressTitle}
             style={{ flex: 1, paddingLeft: kind === 'pushed' ? 0 : space.md }}
           >
-            {title}
-          </Text>
+            {onPressTitle ? (
+              <Touchable
+                onPress={onPressTitle}
+                style={{
+                  flexDirection: 'row',
+                  alignItems: 'center',
+                  justifyContent: 'flex-start',
+                  gap: space.xs,
+                }}
+              >
+                <Text preset="strong">{title}</Text>
+                <Icon glyph={ChevronDown} size={18} />
+              </Touchable>
+            ) : (
+              <Text preset={kind === 'pushed' ? 'strong' : 'title'} role={undefined} aria-level={undefined}>
+                {title}
+              </Text>
+            )}
+          </View>
           {actions}
         </Inline>
       )}

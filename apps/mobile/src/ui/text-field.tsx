@@ -1,5 +1,5 @@
 import { type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { Inline, Stack } from './stack';
 import { Text, useTypeStyle } from './text';
 import { space, useTheme } from './theme';
@@ -9,6 +9,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   /** For a field whose purpose is plain without it, such as search. Screen readers still hear it. */
   hideLabel?: boolean;
   value: string;
+  disabled?: boolean;
   hint?: string;
   error?: string;
   /** Counts the characters when near this. Longer text isn't cut, so that a paste loses nothing. */
@@ -19,6 +20,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
 export function TextField({
   label,
   hideLabel,
+  disabled,
   hint,
   error,
   limit,
@@ -38,6 +40,9 @@ export function TextField({
       )}
       <TextInput
         aria-label={label}
+        editable={!disabled}
+        aria-disabled={disabled}
+        {...(Platform.OS === 'web' && { disabled })}
         aria-invalid={Boolean(error)}
         placeholderTextColor={theme.muted}
         selectionColor={theme.leaf}
@@ -46,7 +51,11 @@ export function TextField({
         style={[
           type,
           { minHeight: 52, paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: space.md },
-          { backgroundColor: theme.card, borderWidth: 1, borderColor: error ? theme.clay : theme.outline },
+          {
+            backgroundColor: disabled ? theme.paper : theme.card,
+            borderWidth: 1,
+            borderColor: error ? theme.clay : theme.outline,
+          },
           input.multiline && { minHeight: 132, maxHeight: 280, textAlignVertical: 'top' },
           style,
         ]}

@@ -18,6 +18,8 @@ const presets = {
   excerpt: { font: fonts.serif, size: 20, line: 30 },
   scripture: { font: fonts.serif, size: 20, line: 30, adjustable: true },
   prose: { font: fonts.serif, size: 18, line: 28, adjustable: true },
+  /** Scripture in one of two columns. */
+  narrow: { font: fonts.serif, size: 16, line: 24, adjustable: true },
   body: { font: fonts.sans, size: 16, line: 24 },
   strong: { font: fonts.sansBold, size: 16, line: 24 },
   caption: { font: fonts.sans, size: 13, line: 18, colour: 'muted' },

@@ -22,6 +22,10 @@ const light = {
   fruit: '#E9B949',
   blossom: '#FFFDF8',
   water: '#6F9FB0',
+  goldMark: '#F7E6B0',
+  greenMark: '#D8E9C6',
+  blueMark: '#D6E6EF',
+  roseMark: '#F7DDD6',
 };
 
 export type Theme = typeof light;
@@ -48,6 +52,10 @@ const dark: Theme = {
   fruit: '#F0C868',
   blossom: '#F3E9DC',
   water: '#7FB0C0',
+  goldMark: '#483B16',
+  greenMark: '#28452A',
+  blueMark: '#223F4D',
+  roseMark: '#4F2E2A',
 };
 
 export const themes = { light, dark };

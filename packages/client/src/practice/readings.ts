@@ -44,14 +44,13 @@ export async function saveNote(
   await transaction.put('note', { id, devotionalId: id, text, title, passageRef });
 }
 
-/** Returns the XP earned. Without `note`, the stored note stays as it is. */
+/** Returns the XP earned. */
 export function completeDevotional(
   store: Store,
-  reading: { devotional: NotedDevotional; note?: string; openedAt: number },
+  reading: { devotional: NotedDevotional; openedAt: number },
 ): Promise<number> {
-  const { devotional, note, openedAt } = reading;
+  const { devotional, openedAt } = reading;
   return store.write(async (transaction) => {
-    if (note !== undefined) await saveNote(transaction, devotional, note);
     await complete(transaction, devotionalCompletionId(devotional.id));
     return logActivity(transaction, { type: 'devotional', refId: devotional.id, openedAt });
   });

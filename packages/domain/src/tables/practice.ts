@@ -45,8 +45,8 @@ const activitySchema = recordSchema({
   error: 'The id must be TYPE:LOCALDATE, or lesson:LESSONID:LOCALDATE.',
 });
 
-/** One finished item, such as `scripture:DATE` or `devotional:DATE:SLUG`. `group` gathers a plan's days. */
-const completionSchema = recordSchema({ ...versioned, group: idSchema.optional() });
+/** One finished item, such as `scripture:DATE`, `devotional:DATE:SLUG` or `plan:RUN:DAY`. */
+const completionSchema = recordSchema(versioned);
 
 const noteSchema = recordSchema({
   ...versioned,
@@ -66,7 +66,6 @@ export const practiceTables = {
     schema: completionSchema,
     merge: 'latest',
     pushes: 'records-and-deletions',
-    groupBy: 'group',
   },
   note: {
     schema: noteSchema,

@@ -1,4 +1,3 @@
-import { NOTE_LIMIT, requiredTextSchema } from '@devotional/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Route from 'lucide-react-native/icons/route';
 import Sunrise from 'lucide-react-native/icons/sunrise';
@@ -6,11 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAcknowledge } from '../../shared/acknowledge';
 import { useAction } from '../../shared/data/action';
-import { useDraft } from '../../shared/data/draft';
 import { useRecord } from '../../shared/data/records';
 import { useDateOf, useReading } from '../../shared/data/today';
 import { formatDate } from '../../shared/dates';
-import { EarlierVersions } from '../../shared/earlier-versions';
+import { NoteField, useNote } from '../../shared/note-field';
 import { useGoBack, useRouter, type ScreenProps } from '../../shared/routes';
 import { Screen } from '../../shared/screen';
 import { Button } from '../../ui/button';
@@ -19,10 +17,7 @@ import { Row } from '../../ui/row';
 import { Confirm } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
 import { subjectOf, WRITTEN_KINDS, type Entry, type WrittenKind } from './entries';
-
-const wordsSchema = requiredTextSchema(NOTE_LIMIT, 'Write something, or delete the entry.');
 
 function EntryEditor({ kind, entry }: { kind: WrittenKind; entry: Entry }): ReactElement {
   const router = useRouter();
@@ -31,18 +26,18 @@ function EntryEditor({ kind, entry }: { kind: WrittenKind; entry: Entry }): Reac
   const dateOf = useDateOf();
   const { title, question, reference, lessonId, date } = subjectOf(kind, entry);
   const stillKept = useReading(date ?? '')?.devotional?.id === entry.id;
-  const draft = useDraft<string>(`${kind}:${entry.id}`);
-  const text = draft.value ?? entry.text;
-  const error = wordsSchema.safeParse(text).error?.issues[0]?.message;
+  const note = useNote(kind, entry.id);
   const [deleting, setDeleting] = useState(false);
 
-  const finish = useAction(async ({ store }, outcome: 'saved' | 'deleted') => {
-    await store.write((transaction) =>
-      outcome === 'saved' ? transaction.put(kind, { ...entry, text }) : transaction.remove(kind, entry.id),
-    );
+  const save = useAction(async ({ store }) => {
+    await note.saveWith((text) => store.write((transaction) => transaction.put(kind, { ...entry, text })));
+    acknowledge('Entry saved');
     goBack();
-    await draft.clear();
-    acknowledge(`Entry ${outcome}`);
+  });
+  const remove = useAction(async ({ store }) => {
+    await store.write((transaction) => transaction.remove(kind, entry.id));
+    await note.discard();
+    goBack();
   });
 
   return (
@@ -52,20 +47,12 @@ function EntryEditor({ kind, entry }: { kind: WrittenKind; entry: Entry }): Reac
         <Text preset="title">{title}</Text>
         {question ? <Text preset="prose">{question}</Text> : null}
       </Stack>
-      <TextField
-        label="Your words"
-        multiline
-        value={text}
-        onChangeText={draft.change}
-        limit={NOTE_LIMIT}
-        error={error}
-      />
+      <NoteField label="Your words" note={note} />
       <Button
         label="Save"
-        disabled={error !== undefined || text === entry.text}
-        onPress={() => finish.run('saved')}
+        disabled={note.error !== undefined || !note.edited || note.text.trim() === ''}
+        onPress={save.run}
       />
-      <EarlierVersions table={kind} id={entry.id} onUse={(version) => draft.change(version.text)} />
       <View>
         {date && stillKept && (
           <Row
@@ -91,7 +78,7 @@ function EntryEditor({ kind, entry }: { kind: WrittenKind; entry: Entry }): Reac
           title="Delete this entry?"
           message="It will be removed from all your devices. This can't be undone."
           action="Delete entry"
-          onConfirm={() => finish.run('deleted')}
+          onConfirm={remove.run}
           onClose={() => setDeleting(false)}
         />
       )}

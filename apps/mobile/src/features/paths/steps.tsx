@@ -1,10 +1,8 @@
 import { reflectionId, saveReflection, type LessonOutline } from '@devotional/client';
-import { NOTE_LIMIT, textSchema, type LessonSection } from '@devotional/domain';
+import type { LessonSection } from '@devotional/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAction } from '../../shared/data/action';
-import { useDraft } from '../../shared/data/draft';
-import { useRecord } from '../../shared/data/records';
-import { EarlierVersions } from '../../shared/earlier-versions';
+import { NoteField, useNote } from '../../shared/note-field';
 import { PassageCard } from '../../shared/passage/passage-card';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -12,7 +10,6 @@ import { ChoiceList } from '../../ui/choices';
 import { Paragraphs } from '../../ui/paragraphs';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
 
 interface StepProps {
   lesson: LessonOutline;
@@ -82,32 +79,16 @@ export function QuizStep({ section, lastVerse, onward }: StepProps): ReactElemen
 }
 
 export function QuestionStep({ lesson, section, onward }: StepProps): ReactElement {
-  const id = reflectionId(lesson.id, section.content);
-  const saved = useRecord('reflection', id);
-  const draft = useDraft<string>(`reflection:${id}`);
-  const text = draft.value ?? saved?.text ?? '';
-  const error = textSchema(NOTE_LIMIT).safeParse(text).error?.issues[0]?.message;
+  const note = useNote('reflection', reflectionId(lesson.id, section.content));
   const save = useAction(async ({ store }) => {
-    if (typeof draft.value === 'string') {
-      await saveReflection(store, lesson, section.content, text);
-      await draft.clear();
-    }
+    await note.saveWith((text) => saveReflection(store, lesson, section.content, text));
     onward.go();
   });
   return (
-    <Layout action={<Button label={onward.label} disabled={error !== undefined} onPress={save.run} />}>
+    <Layout action={<Button label={onward.label} disabled={note.error !== undefined} onPress={save.run} />}>
       <Text preset="label">To think about</Text>
       <Text preset="prose">{section.content}</Text>
-      <TextField
-        label="Your answer"
-        hint="Optional. It's kept in your journal."
-        multiline
-        value={text}
-        onChangeText={draft.change}
-        limit={NOTE_LIMIT}
-        error={error}
-      />
-      <EarlierVersions table="reflection" id={id} onUse={(version) => draft.change(version.text)} />
+      <NoteField label="Your answer" hint="Optional. It's kept in your journal." note={note} />
     </Layout>
   );
 }

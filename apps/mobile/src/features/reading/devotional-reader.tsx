@@ -5,18 +5,18 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReading } from '../../shared/data/today';
 import { formatWeekdayAndDate } from '../../shared/dates';
+import { useListening } from '../../shared/listening';
 import { AskAbout } from '../../shared/passage/ask-about';
-import { PassageText } from '../../shared/passage/passage-text';
-import { ReferenceLink } from '../../shared/passage/reference-link';
+import { PassageCard } from '../../shared/passage/passage-card';
 import { usePassage } from '../../shared/passage/use-passage';
 import { ReadingSizeButton } from '../../shared/reading-size';
 import { useRouter, type ScreenProps } from '../../shared/routes';
 import { Screen } from '../../shared/screen';
 import { Card } from '../../ui/card';
+import { Paragraphs, paragraphsOf } from '../../ui/paragraphs';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme';
 import { DevotionalNote } from './devotional-note';
 import { MissingReading, PassageContext } from './reading-parts';
 
@@ -25,26 +25,31 @@ function DevotionalPage({ devotional: opened }: { devotional: Devotional }): Rea
   const [devotional] = useState(opened);
   const { title, theme, context, passageRef, body, question, prayer, furtherReading } = devotional;
   const router = useRouter();
-  const passage = usePassage(passageRef);
+  const verses = usePassage(passageRef)?.verses ?? [];
+  const listening = useListening(
+    [...verses.map(({ text }) => text), ...paragraphsOf(body), ...(prayer ? [prayer] : []), question],
+    (place) => (place < verses.length ? `Verse ${verses[place]?.verse}` : title),
+  );
+  const place = listening.place ?? -1;
   return (
-    <Screen title={formatWeekdayAndDate(devotional.publishDate)} actions={<ReadingSizeButton />}>
+    <Screen
+      title={formatWeekdayAndDate(devotional.publishDate)}
+      actions={
+        <>
+          {listening.button}
+          <ReadingSizeButton />
+        </>
+      }
+      footer={listening.controls}
+    >
       <Stack gap="xs">
         {theme && <Text preset="label">{theme}</Text>}
         <Text preset="title">{title}</Text>
       </Stack>
       <PassageContext text={context} place="before" />
-      <Card style={{ paddingTop: space.xs }}>
-        <ReferenceLink reference={passageRef} />
-        {passage && <PassageText passage={passage} preset="prose" />}
-      </Card>
+      <PassageCard reference={passageRef} spoken={verses[place]?.verse} />
       <PassageContext text={context} place="after" />
-      <Stack gap="lg">
-        {body.split(/\n\s*\n/).map((paragraph, index) => (
-          <Text key={index} preset="prose" selectable>
-            {paragraph}
-          </Text>
-        ))}
-      </Stack>
+      <Paragraphs text={body} marked={place - verses.length} />
       {prayer && (
         <Stack gap="xs">
           <Text preset="label">A prayer</Text>

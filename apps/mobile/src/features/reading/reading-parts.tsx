@@ -1,14 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState, type ReactElement } from 'react';
-import { useClient } from '../../shared/data/client';
+import type { ReactElement } from 'react';
 import { useMember } from '../../shared/data/member';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/notice';
 import { Text } from '../../ui/text';
-
-export function useOpenedAt(): number {
-  return useState(useClient().now)[0];
-}
 
 /** A newcomer gets the passage's context before it, and everyone else after. */
 export function PassageContext({

@@ -7,9 +7,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAcknowledge } from '../../shared/acknowledge';
 import { useAction } from '../../shared/data/action';
+import { useOpenedAt } from '../../shared/data/client';
 import { useRecord } from '../../shared/data/records';
 import { useReading } from '../../shared/data/today';
 import { formatWeekdayAndDate } from '../../shared/dates';
+import { useListening } from '../../shared/listening';
 import { AskAbout } from '../../shared/passage/ask-about';
 import { PassageText } from '../../shared/passage/passage-text';
 import { usePassage } from '../../shared/passage/use-passage';
@@ -19,7 +21,7 @@ import { Screen } from '../../shared/screen';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
-import { MissingReading, PassageContext, useOpenedAt } from './reading-parts';
+import { MissingReading, PassageContext } from './reading-parts';
 
 function DailyPassage({
   date,
@@ -35,6 +37,12 @@ function DailyPassage({
   const acknowledge = useAcknowledge();
   const openedAt = useOpenedAt();
   const passage = usePassage(passageRef);
+  const verses = passage?.verses ?? [];
+  const listening = useListening(
+    verses.map(({ text }) => text),
+    (place) => `Verse ${verses[place]?.verse}`,
+  );
+  const spoken = verses[listening.place ?? -1]?.verse;
   const done = Boolean(useRecord('completion', scriptureCompletionId(date)));
   const markRead = useAction(async ({ store }) => {
     const xp = await markScriptureRead(store, { date, passageRef, openedAt });
@@ -44,14 +52,22 @@ function DailyPassage({
   return (
     <Screen
       title={formatWeekdayAndDate(date)}
-      actions={<ReadingSizeButton />}
+      actions={
+        <>
+          {listening.button}
+          <ReadingSizeButton />
+        </>
+      }
       footer={
-        <Button
-          label="Mark as read"
-          kind={done ? 'outlined' : 'filled'}
-          icon={done ? Check : undefined}
-          onPress={markRead.run}
-        />
+        <>
+          {listening.controls}
+          <Button
+            label="Mark as read"
+            kind={done ? 'outlined' : 'filled'}
+            icon={done ? Check : undefined}
+            onPress={markRead.run}
+          />
+        </>
       }
     >
       {passage && (
@@ -61,7 +77,7 @@ function DailyPassage({
             <Text preset="caption">{translationNames[passage.translation]}</Text>
           </View>
           <PassageContext text={context} place="before" />
-          <PassageText passage={passage} />
+          <PassageText passage={passage} lookOf={(verse) => (verse === spoken ? { fill: 'wash' } : {})} />
           <PassageContext text={context} place="after" />
           <View>
             <Row

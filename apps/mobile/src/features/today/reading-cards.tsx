@@ -45,7 +45,7 @@ export function ReadingCards({ date, reading }: { date: LocalDate; reading: Read
       {devotional ? (
         <Card testID="devotional-card" onPress={() => router.navigate('DevotionalReader', { date })}>
           <CardHead label="Devotional" action="Begin" completionId={devotionalCompletionId(devotional.id)} />
-          <Text preset="heading" role="none" aria-level={undefined}>
+          <Text preset="heading" role={undefined} aria-level={undefined}>
             {devotional.title}
           </Text>
         </Card>

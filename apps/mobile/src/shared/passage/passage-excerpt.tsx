@@ -2,10 +2,10 @@ import type { Translation } from '@devotional/scripture';
 import type { ReactElement } from 'react';
 import { Text, useTypeStyle, type TextPreset } from '../../ui/text';
 import { renderRuns } from './runs';
+import { runsOf } from './setting';
 import { usePassage } from './use-passage';
 
-const SPACE = { text: ' ', italic: false, smallCaps: false };
-const VERSES_SHOWN = 6;
+const VERSES_SHOWN = 4;
 
 interface PassageExcerptProps {
   reference: string;
@@ -14,7 +14,7 @@ interface PassageExcerptProps {
   lines?: number;
 }
 
-/** The opening of a passage as one run of words, for a card. */
+/** A passage as one run of words. With `lines`, only its opening. */
 export function PassageExcerpt({
   reference,
   translation,
@@ -23,14 +23,13 @@ export function PassageExcerpt({
 }: PassageExcerptProps): ReactElement {
   const passage = usePassage(reference, translation);
   const { fontSize, lineHeight } = useTypeStyle(preset);
-  const parts = passage?.verses.slice(0, VERSES_SHOWN).flatMap((verse) => verse.parts) ?? [];
   return (
     <Text
       preset={preset}
       numberOfLines={lines}
       style={passage === undefined && { minHeight: lineHeight * (lines ?? 1) }}
     >
-      {renderRuns(parts.flatMap(({ runs }) => [SPACE, ...runs]).slice(1), fontSize)}
+      {renderRuns(runsOf(passage?.verses.slice(0, lines && VERSES_SHOWN) ?? []), fontSize)}
     </Text>
   );
 }

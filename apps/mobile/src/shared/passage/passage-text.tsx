@@ -1,59 +1,99 @@
-import type { Passage, Run } from '@devotional/scripture';
-import type { ReactElement } from 'react';
-import { Text as Span, View } from 'react-native';
-import { fonts } from '../../ui/fonts';
-import { Text, useTypeStyle, type TextPreset } from '../../ui/text';
-import { space, useTheme } from '../../ui/theme';
-import { renderRuns } from './runs';
+import type { GlossaryEntry } from '@devotional/content';
+import type { Passage } from '@devotional/scripture';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Sheet } from '../../ui/sheet';
+import { Text, type TextPreset } from '../../ui/text';
+import { explainer, useGlossary } from './old-words';
+import { PassageBlock, type VerseLook } from './passage-block';
+import { setPassage, setSideBySide, type Sections } from './setting';
 
-/** A paragraph of prose, or one line of poetry. */
-interface Block {
-  poetry: boolean;
-  opens: boolean;
-  pieces: { number: number | null; runs: Run[] }[];
-}
+// A long chapter is set a screenful at a time, so it opens as quickly as a short one.
+const BLOCKS_AT_ONCE = 14;
+const PAUSE_MS = 30;
 
-function blocksOf(passage: Passage): Block[] {
-  const blocks: Block[] = [];
-  for (const verse of passage.verses) {
-    verse.parts.forEach(({ kind, opens, runs }, index) => {
-      const piece = { number: index === 0 && passage.verses.length > 1 ? verse.verse : null, runs };
-      const last = blocks.at(-1);
-      if (last && !last.poetry && kind === 'prose' && !opens) last.pieces.push(piece);
-      else blocks.push({ poetry: kind === 'poetry', opens, pieces: [piece] });
-    });
-  }
-  return blocks;
-}
-
-/** A passage set in paragraphs and lines, with small verse numbers. */
-export function PassageText({
-  passage,
-  preset = 'scripture',
-}: {
+interface PassageTextProps {
   passage: Passage;
+  /** The same passage in the other translation. */
+  beside?: Passage | null;
+  sections?: Sections;
   preset?: TextPreset;
-}): ReactElement {
-  const { fontSize } = useTypeStyle(preset);
-  const numberStyle = { fontFamily: fonts.sansBold, fontSize: fontSize * 0.6, color: useTheme().gold };
+  /** A verse that has to be set from the start, to be scrolled to. */
+  needs?: number;
+  lookOf?(verse: number): VerseLook;
+  onPressVerse?(verse: number): void;
+  /** Tells where each block is, by the verses that it holds. */
+  onPlace?(verses: number[], top: number, height: number): void;
+  /** What goes beneath the block in which these verses end. */
+  renderAfter?(verses: number[]): ReactNode;
+}
+
+/** A passage set in paragraphs and lines, whose old words explain themselves. */
+export function PassageText(props: PassageTextProps): ReactElement | null {
+  const {
+    passage,
+    beside,
+    sections,
+    preset = 'scripture',
+    needs,
+    lookOf,
+    onPressVerse,
+    onPlace,
+    renderAfter,
+  } = props;
+  const glossary = useGlossary(passage.translation === 'kjv');
+  const [explained, explain] = useState<GlossaryEntry>();
+  const blocks = useMemo(() => {
+    const oldWords = explainer(passage, glossary);
+    return beside
+      ? setSideBySide(passage, beside, sections ?? [], oldWords)
+      : setPassage(passage, sections ?? [], oldWords);
+  }, [passage, beside, sections, glossary]);
+
+  const [set, setSet] = useState(
+    () =>
+      BLOCKS_AT_ONCE +
+      Math.max(
+        0,
+        blocks.findIndex(({ pieces }) => pieces.some(({ verse }) => verse === needs)),
+      ),
+  );
+  const unfinished = glossary !== undefined && set < blocks.length;
+  useEffect(() => {
+    if (!unfinished) return;
+    const timer = setTimeout(() => setSet(set + BLOCKS_AT_ONCE), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [set, unfinished]);
+
+  if (glossary === undefined) return null;
   return (
     <View>
-      {blocksOf(passage).map(({ opens, pieces }, index) => (
-        <Text
-          key={index}
-          preset={preset}
-          selectable
-          style={index > 0 && { marginTop: opens ? space.lg : space.xs }}
-        >
-          {pieces.map(({ number, runs }, place) => (
-            <Span key={place}>
-              {place > 0 && ' '}
-              {number !== null && <Span style={numberStyle}>{`${number}\u00a0`}</Span>}
-              {renderRuns(runs, fontSize)}
-            </Span>
-          ))}
-        </Text>
-      ))}
+      {blocks.slice(0, set).map((block, index) => {
+        const begun = block.pieces.filter(({ numbered }) => numbered).map(({ verse }) => verse);
+        return (
+          <View
+            key={index}
+            onLayout={onPlace && (({ nativeEvent: { layout } }) => onPlace(begun, layout.y, layout.height))}
+          >
+            <PassageBlock
+              block={block}
+              first={index === 0}
+              preset={beside ? 'narrow' : preset}
+              looks={block.pieces.map(({ verse }) => lookOf?.(verse) ?? {})}
+              onPressVerse={onPressVerse}
+              onPressWord={explain}
+            />
+            {renderAfter?.(
+              blocks[index + 1]?.pieces[0]?.numbered === false ? [] : block.pieces.map(({ verse }) => verse),
+            )}
+          </View>
+        );
+      })}
+      {explained && (
+        <Sheet title={explained.word} onClose={() => explain(undefined)}>
+          <Text preset="prose">{explained.meaning}</Text>
+        </Sheet>
+      )}
     </View>
   );
 }

@@ -1,0 +1,2 @@
+export { BibleHome } from './bible-home';
+export { PassageScreen } from './passage-screen';

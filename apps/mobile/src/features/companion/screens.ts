@@ -1,0 +1,2 @@
+export { Conversation } from './conversation';
+export { ConversationList } from './conversation-list';
