@@ -16,7 +16,7 @@ import type { BookNotes, ReadingPlan } from '../src';
 
 const WORDS_A_MINUTE = 180;
 /** How much of a day's length a cut may be out by, to fall between chapters. */
-const CHAPTER_PREFERENCE = 0.2;
+const CHAPTER_PREFERENCE = 0.1;
 
 const plansSchema = z.array(
   z.object({

@@ -83,7 +83,8 @@ function readInto(library: LibrarySource, file: SourceFile): void {
     );
   } else if (file.name === 'glossary.yaml') {
     eachEntry((data, at) => add(library.glossary, glossaryEntrySchema, (fields) => fields, data, at));
-  } else {
+  } else if (file.name !== 'plans.yaml') {
+    // The plans have no prose to check, and the build reads them.
     library.findings.push(file.place(blocker([], 'The library has no place for a file of this name.')));
   }
 }
