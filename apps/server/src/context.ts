@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Migration } from 'kysely';
+import type { Migrations } from './db/migrate';
 import type { Database } from './db/schema';
 import type { App } from './http/app-type';
 import type { Mailer } from './mailer';
@@ -30,6 +30,11 @@ export interface Job {
 
 export interface Cli {
   program: Command;
+  env: Environment;
+  /** Shows the operator a line. Use it instead of the console, so that a test can read it. */
+  print: (text: string) => void;
+  /** Every feature's, for commands that open a database themselves. */
+  migrations: Migrations;
   /** The command that gathers subcommands, such as `content`. Features may share one. */
   group: (name: string, description: string) => Command;
   /** Opens the installation for the length of one command. */
@@ -38,7 +43,7 @@ export interface Cli {
 
 export interface Feature {
   /** By name, `FEATURE-001` and so on. They may run before or after another feature's. */
-  migrations?: Record<string, Migration>;
+  migrations?: Migrations;
   /** Called for the server and for commands, after migration, in the order of the list in app.ts. */
   provide?: (context: Context) => Partial<Context> | Promise<Partial<Context>>;
   /** Called for the server only, as a Fastify plugin: its hooks and parsers stay its own. */

@@ -1,9 +1,11 @@
 import type { AddressInfo } from 'node:net';
 import { buildApp, jobs } from './app';
 import type { Context } from './context';
+import type { App } from './http/app-type';
 import { startJobs } from './jobs';
 import { OperatorError } from './operator-error';
 
+// Longer than the companion may take to answer.
 const STOP_LIMIT_MS = 35_000;
 
 function stopSignal(): Promise<void> {
@@ -12,17 +14,35 @@ function stopSignal(): Promise<void> {
   });
 }
 
+/** Returns a function that closes the app as soon as its requests are answered, whatever connections remain. */
+function prepareToStop(app: App): () => Promise<void> {
+  let unanswered = 0;
+  app.server.on('request', (_request, response) => {
+    unanswered++;
+    response.once('close', () => unanswered--);
+  });
+  return async () => {
+    const deadline = performance.now() + STOP_LIMIT_MS;
+    const watch = setInterval(() => {
+      if (unanswered === 0 || performance.now() > deadline) app.server.closeAllConnections();
+    }, 50);
+    await app.close().finally(() => clearInterval(watch));
+  };
+}
+
 /** Serves until it is told to stop, then finishes the requests and jobs in hand. */
 export async function serve(context: Context): Promise<void> {
   const { settings, log } = context;
   const stopped = stopSignal();
   const app = await buildApp(context);
+  const stopApp = prepareToStop(app);
   await app
     .listen({ host: settings.HOST, port: settings.PORT })
     .catch(async (error: NodeJS.ErrnoException) => {
-      await app.close();
-      if (error.code !== 'EADDRINUSE') throw error;
-      throw new OperatorError(`Port ${error.message.split(':').at(-1)} is in use. Set PORT to another.`);
+      await stopApp();
+      if (!error.syscall) throw error;
+      const cause = error.code === 'EADDRINUSE' ? 'it is in use' : error.message;
+      throw new OperatorError(`Cannot listen on port ${settings.PORT}: ${cause}. Set PORT to another.`);
     });
   const stopJobs = startJobs(jobs, context);
 
@@ -32,6 +52,5 @@ export async function serve(context: Context): Promise<void> {
 
   await stopped;
   log.info('stopping');
-  setTimeout(() => app.server.closeAllConnections(), STOP_LIMIT_MS).unref();
-  await Promise.all([app.close(), stopJobs()]);
+  await Promise.all([stopApp(), stopJobs()]);
 }

@@ -1,4 +1,3 @@
-import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
@@ -21,6 +20,7 @@ export function parseEnvironment<Schema extends z.ZodType>(
 
 const PORT_ERROR = 'Use a port number, from 0 to 65535.';
 const portSchema = z.coerce.number(PORT_ERROR).int(PORT_ERROR).min(0, PORT_ERROR).max(65_535, PORT_ERROR);
+const addressOrRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const switchSchema = z.stringbool('Use on or off.');
 const pathSchema = z.string().transform((path) => resolve(path));
 
@@ -53,7 +53,7 @@ const variablesSchema = z.object({
     .string()
     .transform((list) => list.split(/[\s,]+/))
     .refine(
-      (list) => list.every((range) => isIP(range.replace(/\/[1-9]\d*$/, '')) !== 0),
+      (list) => list.every((range) => !range.endsWith('/0') && addressOrRangeSchema.safeParse(range).success),
       'List addresses or ranges, such as 127.0.0.1, 10.0.0.0/8.',
     )
     .optional(),

@@ -8,7 +8,7 @@ context: >-
 body: |-
   Try to work out who owns what in these verses. The Spirit will speak, but what he says is something he has heard. He takes it from Jesus. Jesus calls it his own, then explains that it is all the Father's. Follow any gift back and you find someone who has received it and is passing it on, and each of them seems chiefly interested in drawing attention to another.
 
-  The word Trinity is not in the Bible. The church came to it because of passages like this. The first Christians were Jews who knew that God is one, and they never gave that up. Yet they had met God in Jesus, and heard Jesus pray to his Father, and found God living in them as the Spirit. The creeds were written to keep anyone from tidying part of that away: three persons, equally and eternally God, and one God only.
+  You will not find the word Trinity in the Bible. The church came to it because of passages like this. The first Christians were Jews who knew that God is one, and they never gave that up. Yet they had met God in Jesus, and heard Jesus pray to his Father, and found God living in them as the Spirit. The creeds were written to keep anyone from tidying part of that away: three persons, equally and eternally God, and one God only.
 
   If this is more than you can hold in your head, look at how the reading starts. "I have yet many things to say unto you, but ye cannot bear them now." Jesus is used to teaching people who have reached their limit. He promises a guide, and a guide goes at walking pace.
 

@@ -3,6 +3,7 @@ import { emailSchema } from '@devotional/domain';
 import { sql } from 'kysely';
 import { OperatorError } from '../operator-error';
 import type { Database } from './schema';
+import { listTables } from './walk';
 
 export function newSyncEpoch(): string {
   return randomBytes(6).toString('hex');
@@ -27,8 +28,8 @@ export async function requireUserId(db: Database, email: string): Promise<string
 /** Removes the members' rows from every table that has a `user_id` column, each member in one transaction. */
 export async function purgeAccounts(db: Database, userIds: string[]): Promise<void> {
   if (userIds.length === 0) return;
-  const personalTables = (await db.introspection.getTables())
-    .filter(({ isView, columns }) => !isView && columns.some(({ name }) => name === 'user_id'))
+  const personalTables = (await listTables(db))
+    .filter(({ columns }) => columns.some(({ name }) => name === 'user_id'))
     .map(({ name }) => name);
   for (const userId of userIds) {
     await db.transaction().execute(async (transaction) => {

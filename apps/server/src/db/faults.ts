@@ -14,3 +14,7 @@ export function isStorageFault(error: unknown): error is NodeJS.ErrnoException {
   const code = String((error as NodeJS.ErrnoException).code);
   return [SQLITE, POSTGRES, SYSTEM].some((codes) => codes.test(code)) || LOST_CONNECTION.test(error.message);
 }
+
+export function isDamage(error: unknown): boolean {
+  return isStorageFault(error) && /^SQLITE_(CORRUPT|NOTADB)/.test(String(error.code));
+}

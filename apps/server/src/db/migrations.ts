@@ -1,7 +1,8 @@
-import { sql, type Migration } from 'kysely';
+import { sql } from 'kysely';
+import type { Migrations } from './migrate';
 import { isSqlite } from './sqlite';
 
-export const coreMigrations: Record<string, Migration> = {
+export const coreMigrations: Migrations = {
   'core-001': {
     async up(db) {
       await db.schema

@@ -21,7 +21,12 @@ function openFile(file: string): SqliteDatabase {
   // SQLite would make the file readable by every user of the machine.
   if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
   const connection = new Sqlite(file);
-  connection.pragma('journal_mode = WAL');
+  try {
+    connection.pragma('journal_mode = WAL');
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
   connection.pragma('synchronous = FULL');
   connection.pragma('secure_delete = ON');
 

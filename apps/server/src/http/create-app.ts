@@ -78,6 +78,10 @@ export async function createApp(
   app.setErrorHandler(sendError);
   acceptOnlyJson(app);
   if (log.level === 'info') logRequests(app);
+  if (settings.METRICS_PORT !== undefined) {
+    const { serveMetrics } = await import('./metrics');
+    serveMetrics(app, settings.METRICS_HOST, settings.METRICS_PORT);
+  }
 
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },

@@ -1,5 +1,8 @@
+import { libraryHash, loadLibrary } from '@devotional/content/library';
 import type { Feature } from '../../context';
+import { checkCommand } from './check-command';
 import { contentRoutes } from './routes';
+import { shipLibrary } from './ship-library';
 import { createContentStore, type ContentStore } from './store';
 import { migrations } from './tables';
 
@@ -12,9 +15,9 @@ declare module '../../context' {
 export const content: Feature = {
   migrations,
   async provide({ db }) {
-    const store = createContentStore(db);
-    await store.shipLibrary();
-    return { content: store };
+    await shipLibrary(db, libraryHash, loadLibrary);
+    return { content: createContentStore(db) };
   },
   routes: contentRoutes,
+  commands: checkCommand,
 };

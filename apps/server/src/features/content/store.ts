@@ -1,8 +1,6 @@
-import { libraryHash, loadLibrary } from '@devotional/content/library';
 import type { ContentStatus } from '@devotional/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
-import { shipLibrary } from './ship-library';
 import type { PieceBodies, PieceKind } from './tables';
 import { cachedByVersion, changeContent, readContentVersion } from './version';
 
@@ -15,8 +13,6 @@ export interface ContentStore {
   /** A transaction in which to write `content_piece`. It moves the version. */
   change: <Result>(work: (transaction: Database) => Promise<Result>) => Promise<Result>;
   status: () => Promise<ContentStatus>;
-  /** Brings the database up to the library that came with this server. */
-  shipLibrary: () => Promise<void>;
 }
 
 const publishedJson = sql<string>`case when edited = 1 then body else shipped end`;
@@ -44,6 +40,5 @@ export function createContentStore(db: Database): ContentStore {
         .executeTakeFirstOrThrow();
       return { version, ...counts };
     }),
-    shipLibrary: () => shipLibrary(db, libraryHash, loadLibrary),
   };
 }

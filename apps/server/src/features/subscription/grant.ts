@@ -12,15 +12,17 @@ async function grantPremium({ db }: Context, email: string, until: string): Prom
     .values({ user_id: await requireUserId(db, email), ...expiry })
     .onConflict((conflict) => conflict.column('user_id').doUpdateSet(expiry))
     .execute();
-  console.log(`${email} has premium until the end of ${until}, UTC.`);
 }
 
-export function grantCommand({ group, withContext }: Cli): void {
+export function grantCommand({ group, print, withContext }: Cli): void {
   group('premium', 'give premium without a purchase')
     .command('grant <email>')
     .description('give a member premium, in place of any earlier grant')
     .requiredOption('--until <date>', 'its last day, as YYYY-MM-DD')
     .action((email: string, { until }: { until: string }) =>
-      withContext((context) => grantPremium(context, email, until)),
+      withContext(async (context) => {
+        await grantPremium(context, email, until);
+        print(`${email} has premium until the end of ${until}, UTC.`);
+      }),
     );
 }
