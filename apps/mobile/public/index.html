@@ -35,7 +35,7 @@
         field-sizing: content;
       }
       /* A smaller span, such as a verse number, must not push its line apart from the next. */
-      [dir='auto'] span[style*='font-size'] {
+      [dir='auto'] :is(span, button)[style*='font-size'] {
         line-height: 1;
       }
       :focus-visible {

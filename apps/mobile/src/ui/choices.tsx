@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement, ReactNode } from 'react';
@@ -60,7 +60,7 @@ function ChoiceGroup<Value>(props: ChoicesProps<Value> & { pills: boolean }): Re
               ]}
             >
               {pills && chosen && <Icon glyph={Check} colour="moss" size={16} />}
-              {!pills && <Icon glyph={chosen ? CircleCheck : Circle} colour={chosen ? 'moss' : 'outline'} />}
+              {!pills && <Icon glyph={chosen ? CircleDot : Circle} colour={chosen ? 'moss' : 'outline'} />}
               <Stack gap="xs" style={pills ? { flexShrink: 1 } : { flex: 1 }}>
                 <Text preset={chosen || choice.detail ? 'strong' : 'body'}>{choice.label}</Text>
                 {!pills &&

@@ -30,7 +30,9 @@ function Message({ text, failure }: { text: string; failure: boolean }): ReactEl
 }
 
 function show(text: string, failure: boolean): void {
-  toast.custom(<Message text={text} failure={failure} />, { duration: 2000 + text.length * 50 });
+  toast.custom(<Message text={text} failure={failure} />, {
+    duration: failure ? 6000 : 1800 + text.length * 30,
+  });
   AccessibilityInfo.announceForAccessibility(text);
 }
 

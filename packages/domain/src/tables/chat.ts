@@ -14,6 +14,8 @@ const messageSchema = recordSchema({
   status: z.enum(['sending', 'sent', 'failed']),
   kind: replyKindSchema.optional(),
   citations: z.array(z.string()).optional(),
+  /** The ids of the study notes behind a reply. */
+  notes: z.array(z.string()).optional(),
   createdAt: instantSchema,
 });
 

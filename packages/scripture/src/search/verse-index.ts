@@ -2,7 +2,7 @@ import { searchLoaders } from '../../generated/search.js';
 import type { Translation } from '../canon';
 import { VERSES_IN_BIBLE, type VerseId, type VerseRange } from '../verse-id';
 import { Lexicon } from './lexicon';
-import type { StoredPostings } from './packed';
+import { numberAt, type StoredPostings } from './packed';
 import { PackedSearch } from './packed-search';
 import { Wording } from './wording';
 
@@ -56,6 +56,17 @@ export class VerseIndex {
         terms: queryTerms,
       }))
       .sort((one, other) => other.score - one.score);
+  }
+
+  /** The verses that have a folded term, in order. */
+  versesWith(term: string): VerseId[] {
+    const gaps = this.gaps[this.lexicon.termId(term) ?? -1] ?? '';
+    const ids: VerseId[] = [];
+    for (let index = 0, id = 0; index < gaps.length; index++) {
+      id += numberAt(gaps, index);
+      if (id !== ids.at(-1)) ids.push(id);
+    }
+    return ids;
   }
 
   /** A verse's terms in their order, the commonest words included. */

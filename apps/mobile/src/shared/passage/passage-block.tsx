@@ -27,6 +27,9 @@ const HANGING =
   Platform.OS === 'web' && ({ paddingLeft: space.gutter, textIndent: `-${space.gutter}px` } as TextStyle);
 const UNHUNG = Platform.OS === 'web' && ({ textIndent: '0' } as TextStyle);
 
+// Keeps a verse's number on the line of its first word.
+const WORD_JOINER = '\u2060';
+
 function Typeset({
   block,
   first,
@@ -64,6 +67,7 @@ function Typeset({
               {`${verse}\u00a0`}
             </Span>
           )}
+          {numbered && press && WORD_JOINER}
           {runs.map(({ oldWord, ...run }, index) => (
             <Span
               key={index}
