@@ -6,6 +6,7 @@ export { findQuotation, findRewording, type Quotation, type Rewording } from './
 export { SEARCH_LENGTH_LIMIT, searchBible } from './search/search-bible';
 export type { SearchOptions, SearchOutcome, SearchResult, SearchScope } from './search/search-bible';
 export { loadVerseIndex, type RankOptions, type ScoredVerse, type VerseIndex } from './search/verse-index';
+export { synonymsOf } from './search/query';
 export { isWellKnown } from './search/well-known';
 export { STOP_WORDS } from './search/word-tables';
 export { foldText, foldWord, isStopTerm, splitWords } from './search/words';

@@ -53,6 +53,7 @@ const forget = fromPromise(({ input: { client, draftKey } }: { input: ChatContex
   client.store.setValue(draftKey, null),
 );
 
+const draftKeyFor = (conversationId = 'new'): string => `${DRAFT_PREFIX}question:${conversationId}`;
 const messageOf = (error: unknown): string => (error as Error).message;
 
 /** One conversation's sending, retrying and quota. A retry repeats the message's id, so it is never charged twice. */
@@ -68,7 +69,7 @@ export const chatMachine = setup({
   context: ({ input: { client, conversationId } }) => ({
     client,
     conversationId: conversationId ?? client.newId(),
-    draftKey: `${DRAFT_PREFIX}question:${conversationId ?? 'new'}`,
+    draftKey: draftKeyFor(conversationId),
     question: null,
     remaining: null,
     provider: null,
@@ -133,7 +134,12 @@ export const chatMachine = setup({
         input: ({ context }) => context,
         onDone: {
           target: 'settling',
-          actions: assign({ remaining: ({ event }) => event.output, question: null, failure: null }),
+          actions: assign({
+            remaining: ({ event }) => event.output,
+            question: null,
+            failure: null,
+            draftKey: ({ context }) => draftKeyFor(context.conversationId),
+          }),
         },
         onError: {
           target: 'failed',

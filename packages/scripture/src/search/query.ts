@@ -12,6 +12,11 @@ for (const group of SYNONYMS.map((words) => words.map(foldWord))) {
   for (const term of group) synonyms.set(term, [...(synonyms.get(term) ?? []), ...group]);
 }
 
+/** The folded terms that mean much the same as this one. */
+export function synonymsOf(term: string): string[] {
+  return synonyms.get(term) ?? [];
+}
+
 export interface QueryWord {
   word: string;
   /** How much finding it counts for. */
@@ -54,7 +59,7 @@ function readWord({ lexicon }: VerseIndex, word: string, unfinished: boolean): Q
     const strength = lexicon.wordId(word) === undefined ? strengths.completion : strengths.completionOfWord;
     for (const longer of lexicon.completions(word, COMPLETIONS)) allow(lexicon.fold(longer), strength);
   }
-  for (const synonym of synonyms.get(term) ?? []) allow(synonym, strengths.synonym);
+  for (const synonym of synonymsOf(term)) allow(synonym, strengths.synonym);
   const correction = terms.size === 0 ? lexicon.correction(word) : undefined;
   if (correction) allow(lexicon.fold(correction), strengths.correction);
 

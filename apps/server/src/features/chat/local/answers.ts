@@ -21,7 +21,7 @@ export function answerFrom({ id, kind, text, references }: Entry, lead = ''): Ve
     kind: 'answer',
     text: lead + text,
     citations: references,
-    notes: kind === 'sections' || kind === 'books' ? [] : [id],
+    notes: ['sections', 'books', 'words'].includes(kind) ? [] : [id],
   };
 }
 
@@ -38,7 +38,7 @@ export function surroundingsOf(
 }
 
 /** What a passage means: its own note if it has one, or else its place in its chapter. */
-export function explainPassage(library: Library, reference: Reference): Verdict {
+export function explainPassage(library: Library, reference: Reference, notesGiven: string[] = []): Verdict {
   const asked = verseRange(reference);
   const length = countVerses(reference);
   const name = formatReference(reference);
@@ -50,7 +50,8 @@ export function explainPassage(library: Library, reference: Reference): Verdict 
     })
     .sort((one, other) => one.last - one.first - (other.last - other.first));
   const { chapter, section, chapterName } = surroundingsOf(library, asked.first);
-  if (note) return answerFrom({ ...note, references: [...own, ...note.references] });
+  if (note && !notesGiven.includes(note.id))
+    return answerFrom({ ...note, references: [...own, ...note.references] });
 
   const sections = library.sections
     .filter(({ first, last }) => first <= asked.last && last >= asked.first)
@@ -79,7 +80,7 @@ export function explainPassage(library: Library, reference: Reference): Verdict 
 /** Points to the verses that match a question of fact. Search can't be sure that they answer it, and says so. */
 export function pointToPassages(library: Library, passages: FoundPassage[], terms: string[]): Verdict {
   const citations = passages.map(({ first, last }) => formatReference(referenceAt(first, last)));
-  const { chapter, section, chapterName } = surroundingsOf(library, passages[0]?.centre ?? 0);
+  const { chapter, section, chapterName } = surroundingsOf(library, passages[0]?.last ?? 0);
   const telling = chapter?.text.split(/(?<=[.!?]) /).find((sentence) => {
     const has = foldText(sentence);
     return terms.length > 1 && terms.every((term) => has.includes(term));

@@ -54,6 +54,7 @@ export function followUp(library: Library, question: string, history: Turn[]): V
     return explainPassage(
       library,
       makeReference({ book, chapter: otherChapter ?? chapter, verse, endVerse }),
+      replies.flatMap(({ notes = [] }) => notes),
     );
   } catch (error) {
     if (error instanceof BadReferenceError) return { kind: 'unknown', reason: error.message };

@@ -1,4 +1,4 @@
-import type { BookNotes, StudyNote } from '@devotional/content';
+import { loadGlossary, type BookNotes, type StudyNote } from '@devotional/content';
 import {
   formatReference,
   makeReference,
@@ -30,6 +30,8 @@ export interface Library {
   /** By folded term: the chapters whose summary has it, and the sections whose names do. */
   chaptersWith: Map<string, number[]>;
   sectionsWith: Map<string, number[]>;
+  /** The chapters of each book whose title or introduction opens with the name, as Romans does with Paul. */
+  chaptersBy: Map<string, number[]>;
   /** Every folded term in the notes, to tell a modern word from a foreign subject. */
   vocabulary: Set<string>;
 }
@@ -68,13 +70,23 @@ export async function buildLibrary(notes: StudyNote[], books: BookNotes[]): Prom
     sectionOf: new Uint16Array(VERSES_IN_BIBLE),
     chaptersWith: new Map<string, number[]>(),
     sectionsWith: new Map<string, number[]>(),
+    chaptersBy: new Map<string, number[]>(),
   };
 
   for (const { book, introduction, references, chapters } of books) {
     entries.push({ id: `books.${book}`, kind: 'books', names: [book], text: introduction, references });
+    const people = [
+      book,
+      ...(introduction
+        .split('. ')
+        .slice(0, 2)
+        .join(' ')
+        .match(/\b[A-Z][a-z]+/g) ?? []),
+    ].join(' ');
     for (const { chapter, summary, sections } of chapters) {
       const reference = makeReference({ book, chapter });
       const whole = verseRange(reference);
+      file(library.chaptersBy, people, library.chapters.length);
       file(library.chaptersWith, summary, library.chapters.length);
       library.chapterOf.fill(
         library.chapters.push({ ...whole, text: summary }) - 1,
@@ -95,7 +107,7 @@ export async function buildLibrary(notes: StudyNote[], books: BookNotes[]): Prom
           id: `sections.${where}`,
           kind: 'sections',
           names: [title, ...aliases],
-          text: `You'll find it in ${where}: ${title}.\nIn that chapter: ${summary}`,
+          text: `Start at ${where}, which is headed: ${title}.\nIn that chapter: ${summary}`,
           references: inThrees(range),
         });
       });
@@ -103,6 +115,17 @@ export async function buildLibrary(notes: StudyNote[], books: BookNotes[]): Prom
   }
 
   const verses = await loadVerseIndex();
+  for (const { word, forms, meaning, only } of await loadGlossary()) {
+    const [first] = verses.versesWith(verses.lexicon.fold(word));
+    const references = only ?? (first === undefined ? [] : [formatReference(referenceAt(first))]);
+    entries.push({
+      id: `words.${word}`,
+      kind: 'words',
+      names: [word, ...forms],
+      text: `In the King James Version, ${word} means: ${meaning}`,
+      references,
+    });
+  }
   const vocabulary = new Set(
     foldText(
       [

@@ -2,7 +2,7 @@ import type { StudyNoteKind } from '@devotional/content';
 import { splitWords } from '@devotional/scripture/search';
 import { subjectTerms } from './wording';
 
-export type EntryKind = StudyNoteKind | 'books' | 'sections';
+export type EntryKind = StudyNoteKind | 'books' | 'sections' | 'words';
 
 /** Something that can be asked for by name. */
 export interface Entry {

@@ -13,7 +13,7 @@ const LOOSE = 0.3;
 const LEAST_OF_NAME = 0.6;
 /** How much of a question must be found in and around a verse, to point to it. */
 const LEAST_FOUND = 0.5;
-const LEAST_FOUND_WITHOUT_CUE = 0.6;
+const LEAST_FOUND_WITHOUT_CUE = 0.72;
 
 function preferences(question: string): Record<EntryKind, number> {
   const topical = wording.ASKS_FOR_TOPIC.test(question) || wording.PERSONAL.test(question);
@@ -22,9 +22,10 @@ function preferences(question: string): Record<EntryKind, number> {
     topics: topical ? 0.2 : 0.06,
     terms: defining && !topical ? 0.14 : 0.04,
     questions: 0.05,
-    passages: 0.08,
+    passages: wording.PERSONAL.test(question) && /^\W*(how|should|can)\b/i.test(question) ? -0.5 : 0.08,
     books: wording.ASKS_ABOUT_BOOK.test(question) ? 0.3 : 0,
     sections: -0.06,
+    words: -0.1,
   };
 }
 
@@ -37,7 +38,7 @@ function rankedNames(library: Library, question: string, terms: string[]): NameM
 
 /** "Who was his father?" is about whoever the last reply was. */
 function withLastSubject(library: Library, question: string, history: Turn[]): string {
-  const subject = library.entries.get(history.at(-1)?.notes?.[0] ?? '');
+  const subject = library.entries.get(history.flatMap(({ notes = [] }) => notes).at(-1) ?? '');
   const namesNoOne =
     !/(?<!^)\b[A-Z][a-z]/.test(question) &&
     !wording.PERSONAL.test(question) &&
@@ -61,7 +62,7 @@ function spelt(library: Library, term: string): string {
 function aboutSubject(library: Library, question: string): Verdict {
   const typed = wording.subjectTerms(question).slice(0, 24);
   const terms = typed.map((term) => spelt(library, term));
-  const inScope = wording.THIS_WORLD.test(question);
+  const inScope = wording.NAMES_THE_BIBLE.test(question);
   const topical = wording.ASKS_FOR_TOPIC.test(question);
   const personal = wording.PERSONAL.test(question);
   if (wording.ANOTHER_WORLD.test(question) && !inScope) return { kind: 'declined' };
@@ -73,16 +74,16 @@ function aboutSubject(library: Library, question: string): Verdict {
         .match(question, bookTerms, 1)
         .find(({ entry, ofQuestion }) => entry.kind === 'books' && ofQuestion > 0.99)
     : undefined;
-  const close = matches.find(({ ofQuestion, ofName }) => ofQuestion >= CLOSE && ofName >= CLOSE);
+  const close = matches.slice(0, 3).find(({ ofQuestion, ofName }) => ofQuestion >= CLOSE && ofName >= CLOSE);
   const narrative =
-    wording.ASKS_OF_THE_PAST.test(question) &&
+    wording.ASKS_OF_THE_PAST.test(wording.withoutFrame(question)) &&
     !personal &&
     !/^\W*(who|what|where) (was|were) (\S+ ?){1,3}$/i.test(question);
   const passages = topical && close ? [] : findPassages(library, question, terms);
   const found = pointToPassages(library, passages, terms);
 
   const note = close?.entry.kind === 'questions' ? close : (book ?? close);
-  if (note && !(narrative && ['sections', 'topics'].includes(note.entry.kind) && !topical)) {
+  if (note && !(narrative && ['sections', 'topics', 'words'].includes(note.entry.kind) && !topical)) {
     // For a question about an event, the verses that tell it come before the note's general ones.
     const telling =
       narrative && note.entry.kind !== 'questions' && found.kind === 'answer'
@@ -96,7 +97,7 @@ function aboutSubject(library: Library, question: string): Verdict {
     const fits =
       entry.kind === 'topics'
         ? topical || personal || ofQuestion >= 0.6
-        : entry.kind !== 'sections' && ofQuestion >= (topical ? LOOSE : 0.6);
+        : !['sections', 'words'].includes(entry.kind) && ofQuestion >= (topical ? LOOSE : 0.6);
     return (
       general &&
       fits &&
@@ -114,16 +115,21 @@ function aboutSubject(library: Library, question: string): Verdict {
     );
   }
 
-  const foreign = typed.filter((term) => isForeign(library, term)).length;
-  const cued = inScope || topical;
-  if (personal && !cued) return { kind: 'unknown' };
-  return best >= (cued || narrative ? LEAST_FOUND : LEAST_FOUND_WITHOUT_CUE) && (cued || foreign === 0)
-    ? found
-    : { kind: 'unknown' };
+  // Without a sign that the Bible is meant, a word that it and the notes lack suggests another subject.
+  const native = (term: string): boolean =>
+    narrative ? !isForeign(library, term) : library.verses.lexicon.versesWith(term) > 0;
+  const sure = inScope || topical || typed.every(native);
+  if (personal && !inScope && !wording.ASKS_OF_THE_PAST.test(question)) return { kind: 'unknown' };
+  return best >= (sure ? LEAST_FOUND : LEAST_FOUND_WITHOUT_CUE) ? found : { kind: 'unknown' };
 }
 
 /** Works out what is asked, and answers it from the study notes and the text, or says that it can't. */
 export async function retrieve(library: Library, question: string, history: Turn[]): Promise<Verdict> {
+  if (wording.SMALL_TALK.test(question))
+    return {
+      kind: 'unknown',
+      reason: "I'm software that helps with Bible study, and I'm here whenever you have a question.",
+    };
   const [mention] = await findReferences(question);
   const [reference] = mention?.references ?? [];
   if (reference) return explainPassage(library, reference);

@@ -5,6 +5,7 @@ const FRAMES = [
   /\b(what|where|how) (does|do|did) (the )?(holy )?(bible|scriptures?|god|god'?s word|word of god) (really |actually )?(say|says|teach|tell us|think|feel|talk)( us)? (about|on|regarding|of|concerning)\b/g,
   /\b(according to|in|from|of) the (holy )?(bible|scriptures?)\b|\bin (bible|scripture)\b|\bbiblical(ly)?( view| perspective| teaching)?\b/g,
   /\b(give|show|find|send|need|want|are there|is there)?( me)?( an?| some| any)? ?(good |best )?(bible )?(verses?|scriptures?|passages?) (about|on|for|to help( me)? with|when)\b/g,
+  /\bwhat happened (at|on|in|to|during)\b/g,
   /\b(can|could|would) you( please)?\b|\bplease\b|\b(tell|teach) me( more)?( about)?\b|\bexplain\b|\bi('d| would)? (want|like) to (know|understand|learn)( about)?\b/g,
   /\b(the )?(meaning|definition|story|significance|summary) of\b|\bmeans?\b(?! (people|to me))|\bin context\b|\bdefine\b|\bsummari[sz]e\b/g,
 ];
@@ -47,6 +48,9 @@ export const POINTS_BACK = /\b(he|him|his|she|her|they|them|their|it|that|there)
 
 /** Signs that a question with Bible-like words is about films, music, sport, recent history or chores. */
 export const ANOTHER_WORLD =
-  /\b(who (plays|played|sings|sang|voices|voiced|stars|starred|directed|won|invented|owns)|play(s|ed) the (role|part)|movies?|films?|tv|series|seasons? \d+|episodes?|netflix|actors?|actress|cast of|singer|band|albums?|lyrics|the song|soundtrack|novel|video ?games?|anime|comics?|musical|sitcom|come out|came out|released|filmed|nba|nfl|fifa|football|soccer|baseball|basketball|cricket|olympics?|world cup|super bowl|championship|league|president|prime minister|election|senate|congress|constitution|united states|population|capital of|zip code|located|airport|university|hospital|company|stock|bitcoin|crypto|recipe|weather|forecast|homework|essay|equation|python|javascript|code|iphone|restaurant|flights?|joke|translate|1[5-9]\d\d|20\d\d)\b/i;
-export const THIS_WORLD =
-  /\b(bible|biblical|scriptures?|verses?|testament|christians?|christianity|sin|sinful|pray|prayer|jesus|god|lord|yahweh|gospel|apostles?|disciples?|prophets?|israel|israelites|faith)\b/i;
+  /\b(who (plays|played|sings|sang|voices|voiced|stars|starred|directed|won|invented|owns)|play(s|ed) the (role|part)|movies?|films?|tv|series|seasons? \d+|episodes?|netflix|actors?|actress|cast of|singer|band|albums?|lyrics|the song|soundtrack|novel|video ?games?|anime|comics?|musical|sitcom|come out|came out|released|filmed|nba|nfl|fifa|football|soccer|baseball|basketball|cricket|olympics?|world cup|super bowl|championship|league|president|prime minister|election|senate|congress|constitution|united states|population|capital of|zip code|located|airport|university|hospital|company|stock|bitcoin|crypto|recipe|weather|forecast|homework|essay|equation|python|javascript|code|iphone|restaurant|flights?|joke|translate|write (me )?an?|1[5-9]\d\d|20\d\d)\b/i;
+export const NAMES_THE_BIBLE =
+  /\b(bible|biblical|scriptures?|verses?|testament|christians?|christianity|a sin|sinful|pray|prayer)\b/i;
+
+export const SMALL_TALK =
+  /^\W*(hi|hello|hey|good (morning|evening|night)|thanks?( you)?|ok(ay)?|bye|amen)\W*$|\b(are you (an? )?(real|human|person|bot|ai|pastor)|who are you|what (are you|can you do))\b/i;

@@ -13,7 +13,10 @@ const LOOKALIKES: Record<string, string> = {
 };
 
 const SHORTHAND: [RegExp, string][] = [
-  [/\b(wanna|wana|wnna|want 2|wan to|wnat to|want too)\b/g, 'want to'],
+  [
+    /\b(wanna|wana|wanne|wnna to|wnt to|wnt 2|wont to|whant to|wanto|wanta|wnna|want 2|wan to|wnat to|want too)\b/g,
+    'want to',
+  ],
   [/\b(gonna|gunna|finna|imma|bout to|boutta)\b/g, 'going to'],
   [/\b(cant|cnt|can not)\b/g, 'cannot'],
   [/\b(dont|dnt|do not|doesnt|does not)\b/g, 'dont'],
@@ -50,7 +53,7 @@ const CORRECTED = [
   'hopeless',
 ];
 const REAL_WORDS =
-  /^(thyself|itself|homeless|wordless|worthies|worthiness|overdone|overdue|hapless|sulfide)$/;
+  /^(thyself|itself|homeless|wordless|worthies|worthiness|overcome|overcame|overtake|overdone|overdue|hapless|sulfide)$/;
 
 function corrected(word: string): string {
   if (word.length < 5 || REAL_WORDS.test(word) || CORRECTED.includes(word)) return word;
@@ -77,4 +80,9 @@ export function normalise(text: string): string {
     .replace(/[^a-z\d]+/g, ' ')
     .replace(/[a-z]+/g, corrected);
   return SHORTHAND.reduce((sofar, [short, long]) => sofar.replace(short, long), plain).trim();
+}
+
+/** Each word without its vowels or doubled letters, which is what most misspellings leave alone. */
+export function consonantsOf(normalised: string): string {
+  return normalised.replace(/\B[aeiouy]/g, '').replace(/(.)\1+/g, '$1');
 }
