@@ -1,0 +1,5 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: { include: ['tests/release/*.test.ts'], testTimeout: 600_000, fileParallelism: true },
+});
