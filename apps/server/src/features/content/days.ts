@@ -6,7 +6,7 @@ import type { PieceBodies } from './tables';
 type Devotionals = Map<string, PieceBodies['devotional']>;
 
 /** The places that can give a date its reading, the strongest first. */
-function placesOf(date: LocalDate): string[] {
+export function placesOf(date: LocalDate): string[] {
   return [`date:${date}`, `feast:${feastOffset(date)}`, `day:${calendarDay(date)}`];
 }
 

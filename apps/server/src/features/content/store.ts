@@ -1,6 +1,7 @@
-import type { ContentStatus } from '@devotional/domain';
+import type { ContentStatus, LocalDate } from '@devotional/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
+import { placesOf } from './days';
 import type { PieceBodies, PieceKind } from './tables';
 import { cachedByVersion, changeContent, readContentVersion } from './version';
 
@@ -13,6 +14,8 @@ export interface ContentStore {
   /** A transaction in which to write `content_piece`. It moves the version. */
   change: <Result>(work: (transaction: Database) => Promise<Result>) => Promise<Result>;
   status: () => Promise<ContentStatus>;
+  /** The keys of the devotionals that can fall on a date, the strongest first. */
+  placesOf: (date: LocalDate) => string[];
 }
 
 const publishedJson = sql<string>`case when edited = 1 then body else shipped end`;
@@ -28,6 +31,7 @@ export function createContentStore(db: Database): ContentStore {
         .execute();
       return new Map(rows.map(({ key, json }) => [key, JSON.parse(json) as PieceBodies[Kind]]));
     },
+    placesOf,
     cached: (load) => cachedByVersion(db, load),
     change: (work) => changeContent(db, work),
     status: cachedByVersion(db, async () => {

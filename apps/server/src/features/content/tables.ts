@@ -7,7 +7,10 @@ export interface PieceBodies {
   /** By its place: `date:YYYY-MM-DD`, `feast:DAYS_FROM_EASTER` or `day:MM-DD`. */
   devotional: DevotionalText & { slug: string };
   /** This and the next two are keyed by id. */
-  path: Omit<LibraryPath, 'lessons'>;
+  path: Omit<LibraryPath, 'lessons'> & {
+    /** Lesson ids as an editor arranged them. Lessons that it leaves out follow, by their own `order`. */
+    lessonOrder?: string[];
+  };
   lesson: LibraryLesson;
   studyNote: StudyNote;
   /** By the book's name. */

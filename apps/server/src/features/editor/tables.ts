@@ -1,0 +1,50 @@
+import type { Migrations } from '../../db/migrate';
+import type { Kind, Version } from './contract';
+
+declare module '../../db/schema' {
+  interface Tables {
+    editor_role: { user_id: string };
+    /** Where the work on a piece stands. Members never read this table. */
+    content_edit: { kind: Kind; key: string; revision: number; draft: string | null };
+    content_revision: {
+      kind: Kind;
+      key: string;
+      revision: number;
+      action: Version['action'];
+      json: string | null;
+      /** Not `user_id`, so that the history outlives its author's account. Null for the command line. */
+      author_id: string | null;
+      created_at: number;
+    };
+  }
+}
+
+export const migrations: Migrations = {
+  'editor-001': {
+    async up(db) {
+      await db.schema
+        .createTable('editor_role')
+        .addColumn('user_id', 'text', (column) => column.primaryKey())
+        .execute();
+      await db.schema
+        .createTable('content_edit')
+        .addColumn('kind', 'text', (column) => column.notNull())
+        .addColumn('key', 'text', (column) => column.notNull())
+        .addColumn('revision', 'integer', (column) => column.notNull())
+        .addColumn('draft', 'text')
+        .addPrimaryKeyConstraint('content_edit_by_key', ['kind', 'key'])
+        .execute();
+      await db.schema
+        .createTable('content_revision')
+        .addColumn('kind', 'text', (column) => column.notNull())
+        .addColumn('key', 'text', (column) => column.notNull())
+        .addColumn('revision', 'integer', (column) => column.notNull())
+        .addColumn('action', 'text', (column) => column.notNull())
+        .addColumn('json', 'text')
+        .addColumn('author_id', 'text')
+        .addColumn('created_at', 'bigint', (column) => column.notNull())
+        .addPrimaryKeyConstraint('content_revision_by_key', ['kind', 'key', 'revision'])
+        .execute();
+    },
+  },
+};
