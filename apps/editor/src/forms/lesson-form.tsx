@@ -1,7 +1,8 @@
 import { Box, Button, Checkbox, Group, Radio, Stack, Title } from '@mantine/core';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { flushSync } from 'react-dom';
 import type { FieldsOf } from '../server/contract';
+import { Confirm } from '../ui/confirm';
 import { IconButton, MoveButtons } from '../ui/icon-button';
 import { Field, Findings, ReferenceField, Removable, useEditing } from './fields';
 
@@ -56,10 +57,15 @@ function Quiz({ path, quiz: { choices, answerIndex } }: { path: string; quiz: Se
 
 export function LessonForm({ fields: { sections } }: { fields: FieldsOf<'lesson'> }): ReactElement {
   const { form } = useEditing();
+  const [doomed, setDoomed] = useState<number>();
   const list = useRef<HTMLDivElement>(null);
   const focusIn = (index: number, selector: string): void =>
     list.current?.children[index]?.querySelector<HTMLElement>(selector)?.focus();
 
+  function remove(index: number): void {
+    form.removeListItem('sections', index);
+    setDoomed(undefined);
+  }
   function add(type: Section['type']): void {
     const section: Section = {
       type,
@@ -110,7 +116,7 @@ export function LessonForm({ fields: { sections } }: { fields: FieldsOf<'lesson'
                 <IconButton
                   icon="remove"
                   label={`Remove ${name}`}
-                  onClick={() => form.removeListItem('sections', index)}
+                  onClick={() => (section.content.trim() ? setDoomed(index) : remove(index))}
                 />
               </Group>
               {section.type === 'quiz' && <Quiz path={path} quiz={section} />}
@@ -134,6 +140,15 @@ export function LessonForm({ fields: { sections } }: { fields: FieldsOf<'lesson'
         ))}
       </Group>
       <Findings path="sections" isEmpty={sections.length === 0} />
+      {doomed !== undefined && (
+        <Confirm
+          title={`Remove section ${doomed + 1}?`}
+          detail="Its words are kept only in versions that you have saved."
+          yes="Remove"
+          onYes={() => remove(doomed)}
+          onNo={() => setDoomed(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -30,13 +30,15 @@ export function PathForm({ piece, fields }: { piece: Piece; fields: FieldsOf<'pa
     <>
       <Field path="title" label="Title" />
       <Field path="description" label="Description" rows={2} />
-      <Group grow align="flex-start">
+      <Group align="flex-start" wrap="nowrap">
         <NativeSelect
+          flex={1}
           label="Suited to"
           data={Object.entries(LEVEL_NAMES).map(([value, label]) => ({ value, label }))}
           {...form.getInputProps('level')}
         />
         <NumberInput
+          w={120}
           label="Place in the list"
           hideControls
           allowDecimal={false}

@@ -71,6 +71,9 @@ export function Library(): ReactElement {
       .toLowerCase()
       .split(' ')
       .every((word) => `${title} ${detail}`.toLowerCase().includes(word));
+  const isTitled = ({ title }: PieceSummary): number =>
+    Number(title.toLowerCase().includes(words.toLowerCase()));
+  const titledFirst = (one: PieceSummary, other: PieceSummary): number => isTitled(other) - isTitled(one);
   return (
     <Page
       title="Library"
@@ -106,7 +109,7 @@ export function Library(): ReactElement {
         />
       </Group>
       <Loaded query={usePieces(kind)}>
-        {({ pieces }) => <Shelf key={kind} pieces={pieces.filter(matches)} />}
+        {({ pieces }) => <Shelf key={kind} pieces={pieces.filter(matches).sort(titledFirst)} />}
       </Loaded>
     </Page>
   );

@@ -41,14 +41,14 @@ function Entry({
           )}
         </div>
         {fields && (
-          <>
+          <Group gap={4} wrap="nowrap">
             <Button variant="subtle" size="sm" aria-expanded={shown} onClick={() => setShown(!shown)}>
               {shown ? 'Hide' : 'Read'}
             </Button>
             <Button variant="default" size="sm" onClick={() => onRestore(fields)}>
               Restore
             </Button>
-          </>
+          </Group>
         )}
       </Group>
       {shown && <Preview pieceKey={piece.key} writing={{ kind: piece.kind, fields } as Writing} />}

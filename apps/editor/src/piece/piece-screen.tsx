@@ -1,8 +1,8 @@
 import './piece.css';
 import { localDateSchema } from '@devotional/domain';
-import { Stack } from '@mantine/core';
+import { Button, Group, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Link, NavLink, useBeforeUnload, useBlocker, useParams, useSearchParams } from 'react-router';
 import { DevotionalForm } from '../forms/devotional-form';
 import { EditingContext } from '../forms/fields';
@@ -85,13 +85,25 @@ function Workbench({ opened }: { opened: Piece }): ReactElement {
   const open = usePiece(opened);
   const { piece, form, isUnsaved } = open;
   const writing = { kind: piece.kind, fields: form.values } as Writing;
+  const [clearing, setClearing] = useState(false);
+  function clear(): void {
+    form.setValues(Object.fromEntries(Object.keys(form.values).map((name) => [name, ''])));
+    setClearing(false);
+  }
   const leaving = useBlocker(isUnsaved);
   useBeforeUnload((event) => isUnsaved && event.preventDefault());
   return (
     <Page title={titleOf(piece)} above={<BackLink piece={piece} />} actions={<PieceActions open={open} />}>
       <div className="workbench">
         <Stack gap="lg">
-          <Recurrence piece={piece} />
+          {piece.kind === 'devotional' && (
+            <Group gap={4}>
+              <Recurrence piece={piece} />
+              <Button variant="subtle" size="sm" px="sm" ml="auto" onClick={() => setClearing(true)}>
+                Start afresh
+              </Button>
+            </Group>
+          )}
           <EditingContext value={open}>
             <PieceForm piece={piece} writing={writing} />
           </EditingContext>
@@ -103,6 +115,15 @@ function Workbench({ opened }: { opened: Piece }): ReactElement {
           </div>
         </aside>
       </div>
+      {clearing && (
+        <Confirm
+          title="Empty every field?"
+          detail="Members see no change until you publish, and saved versions stay in the history."
+          yes="Empty them"
+          onYes={clear}
+          onNo={() => setClearing(false)}
+        />
+      )}
       {leaving.state === 'blocked' && (
         <Confirm
           title="Leave without saving?"

@@ -11,7 +11,7 @@
   margin: 0 auto;
   padding: 28px 20px;
   overflow-y: auto;
-  border: 6px solid var(--ink);
+  border: 5px solid var(--outline);
   border-radius: 40px;
   background: var(--paper);
   scrollbar-width: none;
@@ -32,11 +32,12 @@
 }
 .publishing {
   position: sticky;
-  bottom: 12px;
+  bottom: 0;
   z-index: 2;
-  padding: 10px 10px 10px 20px;
-  border-color: var(--outline);
-  border-radius: 28px;
+  margin-inline: -20px;
+  padding: 12px 20px;
+  border-top: 1px solid var(--hairline);
+  background: var(--paper);
 }
 
 @media (width >= 60em) {

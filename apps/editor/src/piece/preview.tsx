@@ -94,7 +94,7 @@ export function Preview({
       return (
         <Stack>
           <Heading title={fields.title} label={fields.theme} />
-          <Prose text={fields.context} label="The setting" />
+          <Prose text={fields.context} label="Before you read" className="wash" />
           <PassageCard reference={fields.passage} />
           <Prose text={fields.body} />
           <Prose text={fields.prayer} label="A prayer" />

@@ -17,7 +17,7 @@ function standing({ published, hasDraft, fromLibrary, beneath }: Piece): string 
 export function PublishingBar({ open }: { open: OpenPiece }): ReactElement {
   const { piece, isUnsaved, outcome, pending, error, theirs, act, settle } = open;
   return (
-    <Group className="card publishing" justify="flex-end" gap="xs">
+    <Group className="publishing" justify="flex-end" gap="xs">
       <Text flex="1 1 220px" size="sm" role="status" c={error ? 'var(--clay)' : undefined}>
         {error ? messageOf(error) : isUnsaved ? 'Unsaved changes.' : (outcome ?? standing(piece))}
       </Text>

@@ -59,10 +59,7 @@ export function usePiece(opened: Piece): OpenPiece {
   async function refuseIfFaulty(fields: object): Promise<void> {
     const { findings } = await queryClient.fetchQuery(check(fields));
     if (!findings.some(({ blocking }) => blocking)) return;
-    flushSync(() => {
-      setSubmitted(fields);
-      setTriedToPublish(true);
-    });
+    flushSync(() => setTriedToPublish(true));
     document.querySelector<HTMLElement>('main [aria-invalid=true], main [data-fault]')?.focus();
     throw new Error('Not published yet. Mend the fields that are marked.');
   }
@@ -70,6 +67,7 @@ export function usePiece(opened: Piece): OpenPiece {
   const change = useMutation({
     async mutationFn(action: Action) {
       const fields = form.getValues() as Fields;
+      setSubmitted(fields);
       const takesWords = action === 'draft' || action === 'publish';
       if (action === 'publish') await refuseIfFaulty(fields);
       const body = { action, revision: piece.revision, fields: takesWords ? fields : undefined };
@@ -93,7 +91,8 @@ export function usePiece(opened: Piece): OpenPiece {
     isUnsaved,
     outcome: change.isSuccess ? OUTCOMES[change.variables] : undefined,
     pending: change.isPending ? change.variables : undefined,
-    error: change.error ?? checked.error,
+    // A refusal is of the words that were sent, and goes once they change.
+    error: (submitted === form.values ? change.error : null) ?? checked.error,
     theirs,
     act: (action) => void (change.isPending || change.mutate(action)),
     settle(words) {

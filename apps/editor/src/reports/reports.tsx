@@ -1,4 +1,4 @@
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Button, Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { Report } from '../server/contract';
@@ -29,33 +29,37 @@ function Reply({ text }: { text: string }): ReactElement {
 function ReportCard({ report }: { report: Report }): ReactElement {
   const closing = useMutation({ mutationFn: () => call(`reports/${report.id}`, { method: 'DELETE' }) });
   return (
-    <Stack className="card" component="article" maw={820}>
-      <div>
-        <div className="label">Reported {formatTime(report.reportedAt)}</div>
-        <Text className="serif" size="lg">
-          {report.reason || 'No reason was given.'}
-        </Text>
-      </div>
-      <div className="label">The companion’s reply</div>
-      <Reply text={report.reply} />
-      <div className="label">Study notes that it used</div>
-      {report.notes.length === 0 && (
-        <Text c="dimmed">None. It drew on Scripture and the notes on books alone.</Text>
-      )}
-      <ul className="rows">
-        {report.notes.map((note) => (
-          <li key={note.key}>
-            <PieceRow piece={note} section="reports" />
-          </li>
-        ))}
-      </ul>
-      <Problem error={closing.error} />
-      <Group>
-        <Button variant="default" loading={closing.isPending} onClick={() => closing.mutate()}>
-          Close report
-        </Button>
-      </Group>
-    </Stack>
+    <SimpleGrid className="card" component="article" cols={{ base: 1, sm: 2 }} spacing="xl">
+      <Stack gap="sm">
+        <div>
+          <div className="label">Reported {formatTime(report.reportedAt)}</div>
+          <Text className="serif" size="lg">
+            {report.reason || 'No reason was given.'}
+          </Text>
+        </div>
+        <div className="label">Study notes that it used</div>
+        {report.notes.length === 0 && (
+          <Text c="dimmed">None. It drew on Scripture and the notes on books alone.</Text>
+        )}
+        <ul className="rows">
+          {report.notes.map((note) => (
+            <li key={note.key}>
+              <PieceRow piece={note} section="reports" />
+            </li>
+          ))}
+        </ul>
+        <Problem error={closing.error} />
+        <Group>
+          <Button variant="default" loading={closing.isPending} onClick={() => closing.mutate()}>
+            Close report
+          </Button>
+        </Group>
+      </Stack>
+      <Stack gap="sm">
+        <div className="label">The companion’s reply</div>
+        <Reply text={report.reply} />
+      </Stack>
+    </SimpleGrid>
   );
 }
 

@@ -79,6 +79,20 @@ export function Spreadsheets(): ReactElement {
   }
   return (
     <Page title="Spreadsheets" lead="Plan a season in a spreadsheet, then bring it in all at once.">
+      <Problem error={previewing.error ?? importing.error} />
+      {importing.data && (
+        <div className="wash" role="status">
+          Published {count(importing.data.published, 'devotional')}.
+        </div>
+      )}
+      {plan && (
+        <ImportPlan
+          name={plan.file.name}
+          plan={plan}
+          busy={importing.isPending}
+          onPublish={() => importing.mutate(plan)}
+        />
+      )}
       <SimpleGrid cols={{ base: 1, sm: 2 }}>
         <Stack className="card" component="section">
           <Title order={2}>Import</Title>
@@ -106,20 +120,6 @@ export function Spreadsheets(): ReactElement {
         </Stack>
         <Export />
       </SimpleGrid>
-      <Problem error={previewing.error ?? importing.error} />
-      {importing.data && (
-        <div className="wash" role="status">
-          Published {count(importing.data.published, 'devotional')}.
-        </div>
-      )}
-      {plan && (
-        <ImportPlan
-          name={plan.file.name}
-          plan={plan}
-          busy={importing.isPending}
-          onPublish={() => importing.mutate(plan)}
-        />
-      )}
     </Page>
   );
 }
