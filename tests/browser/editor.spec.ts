@@ -55,23 +55,26 @@ async function publish(page: Page): Promise<void> {
   await expect(text(page, /^Published\. Members have it/)).toBeVisible();
 }
 
-/** Holds the screen to axe, and to nothing wider than a phone. */
+/** Holds the screen to axe on a dark phone, which it must fit, and on a light desktop. */
 async function check(page: Page, name: string): Promise<void> {
-  await checkScreen(page, `editor-${name}`);
-  await page.setViewportSize({ width: 390, height: 844 });
-  expect(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(390);
-  await page.setViewportSize({ width: 1280, height: 800 });
+  for (const [colorScheme, width] of [
+    ['dark', 390],
+    ['light', 1280],
+  ] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height: 800 });
+    expect(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(width);
+    await checkScreen(page, `editor-${name}`);
+  }
 }
 
 test("an editor publishes tomorrow's devotional and a premium lesson, and a member's app shows them", async ({
   page,
   office,
   editor,
-  context,
 }) => {
-  const app = await context.newPage();
   const member = await memberWith(office.url);
-  await signIn(app, member.email);
+  await signIn(page, member.email);
 
   await page.goto('/editor');
   await enterCredentials(page, member.email, 'Sign in');
@@ -126,19 +129,19 @@ test("an editor publishes tomorrow's devotional and a premium lesson, and a memb
   await button(page, 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
 
-  await app.bringToFront();
-  await app.reload();
-  await openTab(app, 'Paths');
-  await text(app, pathTitle).first().click();
-  await expect(button(app, /^The vine <img.*Locked/)).toContainText(MARKUP);
-  await button(app, /^The vine <img/).click();
-  await button(app, 'Purchase').click();
-  await expect(text(app, /I am the vine, ye are the branches/)).toBeVisible();
-  await app.clock.setFixedTime(Date.now() + 24 * 3_600_000);
-  await app.goto('/');
-  await app.getByTestId('devotional-card').click();
-  await expect(text(app, `As Augustine wrote, "our hearts are restless". ${MARKUP}`)).toBeVisible();
-  await expect(app.locator('img[src=x]')).toHaveCount(0);
+  // The member's session, in the same browser, has outlasted the editor's.
+  await page.goto('/');
+  await openTab(page, 'Paths');
+  await text(page, pathTitle).first().click();
+  await expect(button(page, /^The vine <img.*Locked/)).toContainText(MARKUP);
+  await button(page, /^The vine <img/).click();
+  await button(page, 'Purchase').click();
+  await expect(text(page, /I am the vine, ye are the branches/)).toBeVisible();
+  await page.clock.setFixedTime(Date.now() + 24 * 3_600_000);
+  await page.goto('/');
+  await page.getByTestId('devotional-card').click();
+  await expect(text(page, `As Augustine wrote, "our hearts are restless". ${MARKUP}`)).toBeVisible();
+  await expect(page.locator('img[src=x]')).toHaveCount(0);
 });
 
 test('writing survives another editor, a wrong turn and an ended session, and history restores', async ({

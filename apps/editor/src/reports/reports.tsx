@@ -41,7 +41,7 @@ function ReportCard({ report }: { report: Report }): ReactElement {
         {report.notes.length === 0 && (
           <Text c="dimmed">None. It drew on Scripture and the notes on books alone.</Text>
         )}
-        <ul className="rows">
+        <ul className="rows outlined">
           {report.notes.map((note) => (
             <li key={note.key}>
               <PieceRow piece={note} section="reports" />

@@ -147,6 +147,10 @@ summary:focus-visible,
 .rows > li + li {
   border-top: 1px solid var(--hairline);
 }
+.rows.outlined:not(:empty) {
+  border: 1px solid var(--outline);
+  border-radius: 12px;
+}
 .row {
   display: flex;
   flex: 1;
