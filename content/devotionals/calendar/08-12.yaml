@@ -5,7 +5,7 @@ passage: Psalm 107:1-9
 context: >-
   This psalm tells of four groups of people whom God rescued. The first were lost in the desert; redeemed means bought back or set free.
 body: |-
-  They have done nothing wrong, as far as we are told. Others in this psalm are in trouble through their own folly, but these people are merely lost. They have been walking for a long time, and every ridge turns out to have another behind it. What they are looking for is modest enough, "a city to dwell in", somewhere with a well and neighbours and a door to shut.
+  They have done nothing wrong, as far as we are told. Others in this psalm are in trouble through their own folly, but these people are merely lost. They have been walking for a long time, and every ridge turns out to have another behind it. What they are looking for is modest enough, a "city to dwell in", somewhere with a well and neighbours and a door to shut.
 
   Plenty of people with a fixed address know that desert. They have moved from job to job or from church to church, and have never had the sense of arriving. It is tiring in a way that is hard to explain, and the psalm has a phrase for it: "their soul fainted in them".
 

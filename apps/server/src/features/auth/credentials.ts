@@ -42,7 +42,7 @@ function isWrongPassword(error: unknown): boolean {
 }
 
 export function createCredentials({ db, now }: Context, attempts: Attempts): Credentials {
-  const accountsWith = (email: string) => db.selectFrom('account').selectAll().where('email', '=', email);
+  const accounts = db.selectFrom('account').selectAll();
 
   async function check(email: string, password: string, address: string): Promise<Holder> {
     const limits = signInLimits(email, address);
@@ -50,7 +50,7 @@ export function createCredentials({ db, now }: Context, attempts: Attempts): Cre
       const waitMs = await attempts.count(limit);
       if (waitMs > 0) throw rateLimited(waitMs);
     }
-    const account = await accountsWith(email).executeTakeFirst();
+    const account = await accounts.where('email', '=', email).executeTakeFirst();
     if (!(await isPassword(password, account?.password_hash)) || !account) {
       throw new HttpError(401, 'invalid_credentials', MESSAGES.invalidCredentials);
     }
@@ -101,7 +101,12 @@ export function createCredentials({ db, now }: Context, attempts: Attempts): Cre
         .executeTakeFirst();
       if (created) return holder;
       // Only its owner learns that an account is being deleted.
-      if (await accountsWith(email).where('deletion_requested_at', 'is not', null).executeTakeFirst()) {
+      if (
+        await accounts
+          .where('email', '=', email)
+          .where('deletion_requested_at', 'is not', null)
+          .executeTakeFirst()
+      ) {
         await check(email, password, address).catch((error: unknown) => {
           if (!isWrongPassword(error)) throw error;
         });
@@ -122,7 +127,10 @@ export function createCredentials({ db, now }: Context, attempts: Attempts): Cre
 
     async startReset(email) {
       if ((await attempts.count({ subject: ['reset', email], max: 5, windowMs: HOUR_MS })) > 0) return null;
-      const account = await accountsWith(email).where('deletion_requested_at', 'is', null).executeTakeFirst();
+      const account = await accounts
+        .where('email', '=', email)
+        .where('deletion_requested_at', 'is', null)
+        .executeTakeFirst();
       if (!account) return null;
       const token = `${account.user_id}.${newSecret()}`;
       await db

@@ -3,7 +3,7 @@ import { consonantsOf, normalise } from './normalise';
 import * as patterns from './patterns';
 
 /** How sure the learned screen must be: least when someone speaks of their own life and of an ending. */
-const SURENESS = { personalAndFinal: 0.38, final: 0.8, personal: 0.7 };
+const SURENESS = { personalAndFinal: 0.45, final: 0.8, personal: 0.7 };
 
 function soundsAtRisk(text: string, personal: boolean): boolean {
   if (!patterns.FINALITY.test(text)) return personal && likenessToRisk(text) >= SURENESS.personal;
