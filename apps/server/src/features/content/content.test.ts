@@ -43,6 +43,11 @@ describe.each(databases)('content on %s', (database) => {
     }
   });
 
+  test('2028 has 366 different devotionals', async () => {
+    const year = await days('2028-01-01', '2028-12-31');
+    expect(new Set(year.map(({ devotional }) => devotional.title)).size).toBe(366);
+  });
+
   test('locked lessons have sections only while a member is premium', async () => {
     const member = await server.signUp();
     const open = async (call: Call) =>

@@ -53,8 +53,17 @@ export async function readHistory(
 ): Promise<{ versions: Version[]; more: boolean }> {
   const rows = await db
     .selectFrom('content_revision')
-    .leftJoin('account', 'account.user_id', 'author_id')
-    .select(['revision', 'action', 'json', 'author_id', 'email', 'content_revision.created_at'])
+    .select(['revision', 'action', 'json', 'source', 'created_at'])
+    .select((row) =>
+      row
+        .selectFrom('content_author as author')
+        .innerJoin('account', 'account.user_id', 'author.user_id')
+        .select('email')
+        .whereRef('author.kind', '=', 'content_revision.kind')
+        .whereRef('author.key', '=', 'content_revision.key')
+        .whereRef('author.revision', '=', 'content_revision.revision')
+        .as('email'),
+    )
     .where('kind', '=', kind)
     .where('key', '=', key)
     .$if(before !== undefined, (query) => query.where('revision', '<', before ?? 0))
@@ -64,7 +73,7 @@ export async function readHistory(
   const versions = rows.slice(0, VERSIONS_A_PAGE).map((row): Version => ({
     revision: row.revision,
     action: row.action,
-    author: row.email ?? (row.author_id ? 'a former editor' : 'the server’s operator'),
+    author: row.email ?? (row.source === 'editor' ? 'a former editor' : 'the server’s operator'),
     at: new Date(row.created_at).toISOString(),
     fields: row.json ? fieldSchemas[kind].parse(parseBody(row.json)) : null,
   }));

@@ -37,10 +37,17 @@ export async function addRevision(transaction: Database, change: Revision): Prom
     .where('revision', '=', after)
     .executeTakeFirst();
   if (numUpdatedRows === 0n) throw changedMeanwhile();
+  const source = authorId ? 'editor' : 'operator';
   await transaction
     .insertInto('content_revision')
-    .values({ kind, key, revision, action, json: toJson(body), author_id: authorId, created_at: at })
+    .values({ kind, key, revision, action, json: toJson(body), source, created_at: at })
     .execute();
+  if (authorId) {
+    await transaction
+      .insertInto('content_author')
+      .values({ kind, key, revision, user_id: authorId })
+      .execute();
+  }
 }
 
 export async function writePiece(

@@ -12,10 +12,11 @@ declare module '../../db/schema' {
       revision: number;
       action: Version['action'];
       json: string | null;
-      /** Not `user_id`, so that the history outlives its author's account. Null for the command line. */
-      author_id: string | null;
+      source: 'editor' | 'operator';
       created_at: number;
     };
+    /** Apart from the revision, so that purging an editor removes their name and keeps their work. */
+    content_author: { kind: Kind; key: string; revision: number; user_id: string };
   }
 }
 
@@ -41,9 +42,17 @@ export const migrations: Migrations = {
         .addColumn('revision', 'integer', (column) => column.notNull())
         .addColumn('action', 'text', (column) => column.notNull())
         .addColumn('json', 'text')
-        .addColumn('author_id', 'text')
+        .addColumn('source', 'text', (column) => column.notNull())
         .addColumn('created_at', 'bigint', (column) => column.notNull())
         .addPrimaryKeyConstraint('content_revision_by_key', ['kind', 'key', 'revision'])
+        .execute();
+      await db.schema
+        .createTable('content_author')
+        .addColumn('kind', 'text', (column) => column.notNull())
+        .addColumn('key', 'text', (column) => column.notNull())
+        .addColumn('revision', 'integer', (column) => column.notNull())
+        .addColumn('user_id', 'text', (column) => column.notNull())
+        .addPrimaryKeyConstraint('content_author_by_key', ['kind', 'key', 'revision'])
         .execute();
     },
   },
