@@ -34,7 +34,9 @@ export function LessonPlayer({ lesson, next, standing, ...opened }: LessonPlayer
   const acknowledge = useAcknowledge();
   // An editor's change waits for the next opening.
   const [{ sections, openedAt }] = useState(() => ({ sections: opened.sections, openedAt: now() }));
-  const [step, setStep] = useState(Math.min(opened.firstStep, sections.length - 1));
+  // The saved place may still be on its way when a lesson is reopened, so follow it until the reader moves.
+  const [movedTo, setStep] = useState<number>();
+  const step = movedTo ?? Math.min(opened.firstStep, sections.length - 1);
   const section = sections[step];
   const last = step === sections.length - 1;
 
@@ -43,6 +45,8 @@ export function LessonPlayer({ lesson, next, standing, ...opened }: LessonPlayer
     saveLessonPlace(store, lesson.id, wanted).catch(showError);
   };
   const finish = useAction(async () => {
+    // Finishing clears the saved place.
+    setStep(step);
     acknowledge('Lesson complete', await finishLesson(store, lesson.id, openedAt));
     setStep(sections.length);
   });
