@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
 import { caller, prayer, signUp, type Member } from '../support/api';
+import { runCommand } from '../support/command';
 import { rawRequest, type RawAnswer } from '../support/raw-request';
 import { spawnCappedServer } from '../support/capped-server';
 import { createStorage, databases } from '../support/storage';
@@ -92,13 +93,19 @@ describe.each(databases)('bad requests on %s', (database) => {
 
       const operations = await readOperations(server.url);
       expect(operations.map(({ path }) => path)).toContain('/sync/push');
-      let member = await signUp(server.url);
+      // An editor, so that the back office's routes are tried beyond their guard.
+      async function signUpEditor(): Promise<Member> {
+        const editor = await signUp(server.url);
+        await runCommand(storage.env, 'editor', 'grant', editor.email);
+        return editor;
+      }
+      let member = await signUpEditor();
       for (const operation of operations) {
         const { method, security, requestBody } = operation;
         const schema = Object.values(requestBody?.content ?? {})[0]?.schema;
         const bodies = schema ? nearlyValid(schema) : fc.constant(undefined);
         // The last route may have ended the member's session.
-        if ((await member.refresh()).status !== 200) member = await signUp(server.url);
+        if ((await member.refresh()).status !== 200) member = await signUpEditor();
 
         const path = operation.path.replace(/\{.*?\}/g, '1');
         if (security.length === 1) expect((await send(null, method, path)).status, path).toBe(401);
