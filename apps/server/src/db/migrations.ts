@@ -1,6 +1,4 @@
-import { sql } from 'kysely';
 import type { Migrations } from './migrate';
-import { isSqlite } from './sqlite';
 
 export const coreMigrations: Migrations = {
   'core-001': {
@@ -34,8 +32,6 @@ export const coreMigrations: Migrations = {
         .addColumn('json', 'text', (column) => column.notNull())
         .addPrimaryKeyConstraint('record_by_seq', ['user_id', 'seq'])
         .addUniqueConstraint('record_by_id', ['user_id', 'table_name', 'id'])
-        // Rows then lie in the order in which a pull reads them.
-        .$call((table) => (isSqlite(db) ? table.modifyEnd(sql`without rowid`) : table))
         .execute();
       await db.schema
         .createIndex('record_by_parent')
