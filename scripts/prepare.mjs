@@ -28,7 +28,7 @@ const steps = {
   },
   web: { from: [...libraries, 'apps/mobile', 'scripts'], makes: 'dist/web', run: 'tsx scripts/build-web.ts' },
   editor: {
-    from: [...libraries, 'apps/editor'],
+    from: [...libraries, 'apps/editor', 'apps/mobile/src/ui'],
     makes: 'dist/editor',
     run: 'vite build apps/editor --logLevel warn',
   },

@@ -18,6 +18,14 @@ export function parseEnvironment<Schema extends z.ZodType>(
   throw new OperatorError(['These settings need attention:', ...faults].join('\n'));
 }
 
+/** An optional service is off until one of its settings is given, and then it needs them all. */
+export function parseIfGiven<Schema extends z.ZodObject>(
+  schema: Schema,
+  env: Environment,
+): z.output<Schema> | null {
+  return Object.keys(schema.shape).some((name) => env[name]?.trim()) ? parseEnvironment(schema, env) : null;
+}
+
 const PORT_ERROR = 'Use a port number, from 0 to 65535.';
 const portSchema = z.coerce.number(PORT_ERROR).int(PORT_ERROR).min(0, PORT_ERROR).max(65_535, PORT_ERROR);
 const addressOrRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);

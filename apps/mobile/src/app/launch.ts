@@ -1,9 +1,8 @@
 import { openClient, type Client } from '@devotional/client';
 import type { QueryClient } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 import { openDevice } from '../platform/device';
-import { onConnectionChange } from '../platform/network';
 import { createQueries } from '../shared/data/queries';
+import { onResumeOrReconnect } from '../shared/data/reconnection';
 import { loadFonts } from '../ui/fonts';
 
 export interface Launched {
@@ -20,14 +19,12 @@ export async function launch(onWaitingForStorage: () => void): Promise<Launched>
     loadFonts().catch(() => null),
   ]);
   const queries = createQueries(client.store);
-  const resuming = AppState.addEventListener('change', (state) => state === 'active' && client.sync.nudge());
-  const stopWatching = onConnectionChange((online) => online && client.sync.nudge());
+  const stopWatching = onResumeOrReconnect(() => client.sync.nudge());
   client.sync.start();
   return {
     client,
     queries,
     async close() {
-      resuming.remove();
       stopWatching();
       await client.sync.stop();
       queries.clear();

@@ -1,18 +1,9 @@
 import { createContext, use } from 'react';
+import { palettes } from './palettes';
 
 const light = {
   dark: false,
-  paper: '#F7F3EA',
-  card: '#FFFDF8',
-  wash: '#E6ECDC',
-  hairline: '#E4DDCD',
-  ink: '#232B25',
-  muted: '#5A6359',
-  moss: '#35603F',
-  gold: '#835A12',
-  clay: '#A0402C',
-  /** For the edges of controls, never for text. */
-  outline: '#788073',
+  ...palettes.light,
   scrim: 'rgba(19, 25, 21, 0.45)',
   leaf: '#55834F',
   deepLeaf: '#35603F',
@@ -33,16 +24,7 @@ export type Colour = Exclude<keyof Theme, 'dark'>;
 
 const dark: Theme = {
   dark: true,
-  paper: '#131915',
-  card: '#1C241E',
-  wash: '#253127',
-  hairline: '#2C362E',
-  ink: '#ECE8DC',
-  muted: '#A7B0A3',
-  moss: '#9CC79B',
-  gold: '#E0B866',
-  clay: '#EE9C87',
-  outline: '#778375',
+  ...palettes.dark,
   scrim: 'rgba(0, 0, 0, 0.6)',
   leaf: '#6FA268',
   deepLeaf: '#4F8558',

@@ -4,7 +4,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import { useState, type ReactElement } from 'react';
 import { useAcknowledge } from '../../shared/acknowledge';
 import { useAction } from '../../shared/data/action';
-import { useClient } from '../../shared/data/client';
+import { useClient, useOpenedAt } from '../../shared/data/client';
 import { ReadingSizeButton } from '../../shared/reading-size';
 import { useGoBack, useRouter } from '../../shared/routes';
 import { Screen } from '../../shared/screen';
@@ -28,12 +28,13 @@ interface LessonPlayerProps {
 const STEPS = { text: TextStep, verse: VerseStep, quiz: QuizStep, question: QuestionStep };
 
 export function LessonPlayer({ lesson, next, standing, ...opened }: LessonPlayerProps): ReactElement {
-  const { store, now } = useClient();
+  const { store } = useClient();
   const router = useRouter();
   const goBack = useGoBack();
   const acknowledge = useAcknowledge();
+  const openedAt = useOpenedAt();
   // An editor's change waits for the next opening.
-  const [{ sections, openedAt }] = useState(() => ({ sections: opened.sections, openedAt: now() }));
+  const [sections] = useState(opened.sections);
   // The saved place may still be on its way when a lesson is reopened, so follow it until the reader moves.
   const [movedTo, setStep] = useState<number>();
   const step = movedTo ?? Math.min(opened.firstStep, sections.length - 1);

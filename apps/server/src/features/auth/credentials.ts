@@ -76,8 +76,7 @@ export function createCredentials({ db, now }: Context, attempts: Attempts): Cre
   }
 
   async function emailOf(userId: string): Promise<string> {
-    const accounts = db.selectFrom('account').select('email').where('user_id', '=', userId);
-    return (await accounts.executeTakeFirstOrThrow()).email;
+    return (await accounts.where('user_id', '=', userId).executeTakeFirstOrThrow()).email;
   }
 
   return {

@@ -2,7 +2,7 @@ import { chatReplySchema, chatRequestSchema, quotaSchema, reportRequestSchema } 
 import { z } from 'zod';
 import type { Context, Feature } from '../../context';
 import type { App } from '../../http/app-type';
-import { parseEnvironment } from '../../settings';
+import { parseIfGiven } from '../../settings';
 import { ask, askerFor, remainingFor } from './ask';
 import { buildLibrary, type Library } from './local/library';
 import { localModel, type IChatModel } from './model';
@@ -26,8 +26,8 @@ const outsideModelSchema = z.object({
 });
 
 async function chooseModel({ env }: Context): Promise<IChatModel> {
-  if (!Object.keys(outsideModelSchema.shape).some((name) => env[name]?.trim())) return localModel;
-  const settings = parseEnvironment(outsideModelSchema, env);
+  const settings = parseIfGiven(outsideModelSchema, env);
+  if (!settings) return localModel;
   // Its client library is slow to load.
   return (await import('./outside-model')).createOutsideModel(settings);
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { parseEnvironment, type Environment } from '../../settings';
+import { parseIfGiven, type Environment } from '../../settings';
 
 const fileSchema = z.string('Name a file.').transform((path, check) => {
   try {
@@ -44,14 +44,9 @@ const googleSchema = z.object({
 export type AppleSettings = z.output<typeof appleSchema>;
 export type GoogleSettings = z.output<typeof googleSchema>;
 
-/** A store is off until one of its settings is given, and then it needs them all. */
-function readIfGiven<Schema extends z.ZodObject>(schema: Schema, env: Environment): z.output<Schema> | null {
-  return Object.keys(schema.shape).some((name) => env[name]?.trim()) ? parseEnvironment(schema, env) : null;
-}
-
 export function readStoreSettings(env: Environment): {
   apple: AppleSettings | null;
   google: GoogleSettings | null;
 } {
-  return { apple: readIfGiven(appleSchema, env), google: readIfGiven(googleSchema, env) };
+  return { apple: parseIfGiven(appleSchema, env), google: parseIfGiven(googleSchema, env) };
 }

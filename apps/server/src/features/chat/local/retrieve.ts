@@ -79,16 +79,14 @@ function aboutSubject(library: Library, question: string): Verdict {
     wording.ASKS_OF_THE_PAST.test(wording.withoutFrame(question)) &&
     !personal &&
     !/^\W*(who|what|where) (was|were) (\S+ ?){1,3}$/i.test(question);
+  const note = close?.entry.kind === 'questions' ? close : (book ?? close);
+  if (note && (!narrative || note.entry.kind === 'questions')) return answerFrom(note.entry);
+
   const passages = topical && close ? [] : findPassages(library, question, terms);
   const found = pointToPassages(library, passages, terms);
-
-  const note = close?.entry.kind === 'questions' ? close : (book ?? close);
-  if (note && !(narrative && ['sections', 'topics', 'words'].includes(note.entry.kind) && !topical)) {
+  if (note && (topical || !['sections', 'topics', 'words'].includes(note.entry.kind))) {
     // For a question about an event, the verses that tell it come before the note's general ones.
-    const telling =
-      narrative && note.entry.kind !== 'questions' && found.kind === 'answer'
-        ? found.citations.slice(0, 2)
-        : [];
+    const telling = found.kind === 'answer' ? found.citations.slice(0, 2) : [];
     return answerFrom({ ...note.entry, references: [...telling, ...note.entry.references] });
   }
 
